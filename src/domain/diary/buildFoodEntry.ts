@@ -1,0 +1,36 @@
+import { removeDuplicates } from '../common/arrays';
+import { sumItemNutrients, type FoodItem } from '../food/foodItem';
+
+import type { FoodEntry } from './foodEntry';
+
+type DerivedFields = Pick<FoodEntry, 'items' | 'totals' | 'allergensDetected'>;
+
+export type FoodEntryDraft = Pick<FoodEntry, 'date' | 'slot' | 'source' | 'items'> &
+  Partial<Omit<FoodEntry, 'id' | 'totals' | 'allergensDetected'>>;
+
+function deriveFields(items: FoodItem[]): DerivedFields {
+  const allergenIds = items.flatMap(item => item.allergens ?? []).map(tag => tag.id);
+  return {
+    items,
+    totals: sumItemNutrients(items),
+    allergensDetected: removeDuplicates(allergenIds),
+  };
+}
+
+/** Completes `draft`. The defaults are status `saved` and a name that lists the items. */
+export function buildFoodEntry(id: string, draft: FoodEntryDraft): FoodEntry {
+  return {
+    ...draft,
+    ...deriveFields(draft.items),
+    id,
+    name: draft.name ?? draft.items.map(item => item.name).join(', '),
+    confidence: draft.confidence ?? (draft.source === 'barcode' ? 1 : 0),
+    analysisVersions: draft.analysisVersions ?? [],
+    status: draft.status ?? 'saved',
+  };
+}
+
+/** Returns `entry` with `items`, and with its totals and allergens recomputed. */
+export function replaceEntryItems(entry: FoodEntry, items: FoodItem[]): FoodEntry {
+  return { ...entry, ...deriveFields(items) };
+}
