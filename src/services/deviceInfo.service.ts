@@ -1,0 +1,5 @@
+export interface DeviceInfo {
+  /** Returns a BCP 47 tag such as "en-US". */
+  getLocale: () => string;
+  getAppVersion: () => string;
+}

@@ -1,0 +1,5 @@
+import type { BarcodeScanner } from '../barcodeScanner.service';
+
+export function createNativeBarcodeScanner(): BarcodeScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '../billing.service';
+
+export function createNativeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImageEditor } from '../imageEditor.service';
+
+export function createNativeImageEditor(): ImageEditor {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from '../notifications.service';
+
+export function createNativeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../photoPicker.service';
+
+export function createNativePhotoPicker(): PhotoPicker {
+  return {};
+}
