@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const analysisRequestsSlice = createSlice({
+  name: 'analysisRequests',
+  initialState: {},
+  reducers: {},
+});

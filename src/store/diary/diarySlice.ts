@@ -1,0 +1,55 @@
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+
+import { upsertById } from '../../domain/common/arrays';
+import { getMonthKey, type LocalDate, type MonthKey } from '../../domain/common/dates';
+import {
+  EMPTY_DIARY_DAY,
+  type DiaryCollection,
+  type DiaryMonth,
+  type DiaryRecord,
+} from '../../domain/diary/diaryDay';
+
+interface DiaryState {
+  /** The months that have been read from storage. */
+  months: Record<MonthKey, DiaryMonth>;
+}
+
+type AnyRecord = DiaryRecord['record'];
+
+const initialState: DiaryState = { months: {} };
+
+function updateCollection(
+  state: DiaryState,
+  date: LocalDate,
+  collection: DiaryCollection,
+  updateRecords: (records: readonly AnyRecord[]) => AnyRecord[],
+): void {
+  const month = state.months[getMonthKey(date)];
+  if (!month) {
+    throw new Error(`The diary month of date ${date} must be loaded before it is modified`);
+  }
+  const day = month[date] ?? EMPTY_DIARY_DAY;
+  month[date] = { ...day, [collection]: updateRecords(day[collection]) };
+}
+
+/** Dispatch these actions through diaryThunks, which loads the month first. */
+export const diarySlice = createSlice({
+  name: 'diary',
+  initialState,
+  reducers: {
+    monthLoaded(state, action: PayloadAction<{ monthKey: MonthKey; month: DiaryMonth }>) {
+      // Immer does not traverse a frozen value. A concurrent read must not replace newer state.
+      state.months[action.payload.monthKey] ??= freeze(action.payload.month);
+    },
+    recordSaved(state, { payload: { collection, record } }: PayloadAction<DiaryRecord>) {
+      updateCollection(state, record.date, collection, records => upsertById(records, record));
+    },
+    recordRemoved(state, { payload: { collection, record } }: PayloadAction<DiaryRecord>) {
+      updateCollection(state, record.date, collection, records =>
+        records.filter(({ id }) => id !== record.id),
+      );
+    },
+  },
+});
+
+export const { monthLoaded, recordSaved, recordRemoved } = diarySlice.actions;

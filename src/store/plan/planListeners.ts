@@ -1,0 +1,5 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function addPlanListeners(startListening: AppStartListening): void {
+  void startListening;
+}

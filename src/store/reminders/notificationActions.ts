@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function registerNotificationActions(services: Services): void {
+  void services;
+}

@@ -1,0 +1,5 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function addRemindersListeners(startListening: AppStartListening): void {
+  void startListening;
+}
