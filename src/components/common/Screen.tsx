@@ -1,0 +1,94 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../constants/layout';
+import { createStylesHook } from '../../hooks/useTheme';
+
+import { Row } from './Layout';
+import { StorageBanner } from './StorageBanner';
+import { ToastHost } from './ToastHost';
+
+export interface ScreenProps {
+  /** Fixed above the content: a ScreenHeader, a SheetHeader or a tab's own header. */
+  header?: ReactNode;
+  /** Buttons with `fill`, fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set for a form sheet, which starts below the status bar. */
+  isSheet?: boolean;
+  children: ReactNode;
+}
+
+/** Spread on the ScrollView, FlatList or SectionList that fills a Screen. */
+export const SCREEN_SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // Without it, an Android form sheet intercepts the scroll gesture.
+  nestedScrollEnabled: true,
+  contentContainerStyle: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xxl,
+  },
+} satisfies ScrollViewProps;
+
+/** The frame of every screen: safe areas, keyboard avoidance, storage errors and toasts. */
+export function Screen({ header, footer, isSheet, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+      <SafeAreaView
+        testID="screen"
+        edges={{
+          top: isSheet ? 'off' : 'additive',
+          bottom: isTab ? 'off' : 'additive',
+          left: 'additive',
+          right: 'additive',
+        }}
+        style={styles.screen}
+      >
+        {header}
+        <StorageBanner />
+        <View collapsable={false} style={styles.body}>
+          {children}
+          <ToastHost />
+        </View>
+        {Boolean(footer) && (
+          <Row gap="sm" wrap align="stretch" style={styles.footer}>
+            {footer}
+          </Row>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A Screen whose content scrolls, with the standard gap between its children. */
+export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Screen {...screenProps}>
+      <ScrollView
+        {...SCREEN_SCROLL_PROPS}
+        contentContainerStyle={[SCREEN_SCROLL_PROPS.contentContainerStyle, styles.content]}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { gap: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

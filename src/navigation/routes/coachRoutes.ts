@@ -1,0 +1,7 @@
+import type { RouteConfig } from '../routeConfig';
+
+export type CoachRouteParams = {
+  CoachPicker: undefined;
+};
+
+export const COACH_ROUTES: RouteConfig[] = [];

@@ -1,0 +1,7 @@
+import type { RouteConfig } from '../routeConfig';
+
+export type InsightsRouteParams = {
+  Insights: undefined;
+};
+
+export const INSIGHTS_ROUTES: RouteConfig[] = [];

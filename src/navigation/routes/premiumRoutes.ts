@@ -1,0 +1,7 @@
+import type { RouteConfig } from '../routeConfig';
+
+export type PremiumRouteParams = {
+  Premium: undefined;
+};
+
+export const PREMIUM_ROUTES: RouteConfig[] = [];

@@ -1,0 +1,7 @@
+import type { RouteConfig } from '../routeConfig';
+
+export type ReminderRouteParams = {
+  Reminders: undefined;
+};
+
+export const REMINDER_ROUTES: RouteConfig[] = [];

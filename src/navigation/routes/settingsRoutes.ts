@@ -1,0 +1,7 @@
+import type { RouteConfig } from '../routeConfig';
+
+export type SettingsRouteParams = {
+  Settings: undefined;
+};
+
+export const SETTINGS_ROUTES: RouteConfig[] = [];

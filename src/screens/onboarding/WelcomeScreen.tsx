@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ScrollScreen } from '../../components/common/Screen';
+
+export function WelcomeScreen(): ReactElement {
+  return <ScrollScreen>{null}</ScrollScreen>;
+}
