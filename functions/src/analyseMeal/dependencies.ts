@@ -1,0 +1,5 @@
+import type { AnalyseMealDependencies } from './analyseMeal';
+
+export function createAnalyseMealDependencies(): AnalyseMealDependencies {
+  return {};
+}

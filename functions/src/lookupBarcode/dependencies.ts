@@ -1,0 +1,5 @@
+import type { LookupBarcodeDependencies } from './lookupBarcode';
+
+export function createLookupBarcodeDependencies(): LookupBarcodeDependencies {
+  return {};
+}

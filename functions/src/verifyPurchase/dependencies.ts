@@ -1,0 +1,5 @@
+import type { VerifyPurchaseDependencies } from './verifyPurchase';
+
+export function createVerifyPurchaseDependencies(): VerifyPurchaseDependencies {
+  return {};
+}
