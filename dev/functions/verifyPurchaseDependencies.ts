@@ -1,0 +1,5 @@
+import type { VerifyPurchaseDependencies } from '../../functions/src/verifyPurchase/verifyPurchase';
+
+export function createDevVerifyPurchaseDependencies(): VerifyPurchaseDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImageEditor } from '../../src/services/imageEditor.service';
+
+export function createBrowserImageEditor(): ImageEditor {
+  return {};
+}

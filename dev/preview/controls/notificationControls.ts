@@ -1,0 +1,5 @@
+import type { DevControl } from './devControl';
+
+export function createNotificationControls(): DevControl[] {
+  return [];
+}

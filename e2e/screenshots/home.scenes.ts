@@ -1,0 +1,3 @@
+import { defineScenes } from '../support/scenes';
+
+defineScenes('home', { empty: { data: {} } });
