@@ -1,13 +1,34 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { removeDuplicates } from '../../domain/common/arrays';
+import type { LocalDate } from '../../domain/common/dates';
+import {
+  findPendingMilestone,
+  INITIAL_STREAK,
+  streakSchema,
+  updateStreak,
+  type Milestone,
+  type Streak,
+} from '../../domain/streak/streak';
 import type { FileFormat } from '../../storage/fileFormat';
 
-const streakStateSchema = z.object({});
-type StreakState = z.infer<typeof streakStateSchema>;
+export const streakFormat: FileFormat<Streak> = { schema: streakSchema };
 
-export const streakFormat: FileFormat<StreakState> = { schema: streakStateSchema };
+export const streakSlice = createSlice({
+  name: 'streak',
+  initialState: INITIAL_STREAK,
+  reducers: {
+    openDateRecorded: (state, action: PayloadAction<LocalDate>) =>
+      updateStreak(state, action.payload),
+    milestoneCelebrated(state, action: PayloadAction<Milestone>) {
+      state.celebrated = removeDuplicates([...state.celebrated, action.payload]);
+    },
+  },
+  selectors: {
+    selectStreak: state => state,
+    selectPendingMilestone: findPendingMilestone,
+  },
+});
 
-const initialState: StreakState = {};
-
-export const streakSlice = createSlice({ name: 'streak', initialState, reducers: {} });
+export const { openDateRecorded, milestoneCelebrated } = streakSlice.actions;
+export const { selectStreak, selectPendingMilestone } = streakSlice.selectors;
