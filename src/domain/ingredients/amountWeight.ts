@@ -1,0 +1,142 @@
+import pluralize from 'pluralize';
+
+import type { Food } from '../catalog/food';
+import { splitWords } from '../catalog/terms';
+import type { Measure, Portion } from '../food/foodItem';
+
+import type { NameParts, Size } from './nameParts';
+import { getTypicalAmount, SIZE_FACTORS } from './typicalAmounts';
+import { convertToBaseUnit, findUnit, hasUnitType, type Amount } from './units';
+
+export interface Weight {
+  grams: number;
+  portion?: Portion;
+  /** True when neither the line nor the catalog gives the weight, so a typical one is used. */
+  isAssumed: boolean;
+}
+
+/** Between chopped vegetables (about 0.6) and liquids (1). */
+const ASSUMED_GRAMS_PER_ML = 0.8;
+/** A larger count of a food without an item weight, such as "12 cashews", is not a number of servings. */
+const MAX_ASSUMED_SERVING_COUNT = 4;
+
+const PORTION_LABEL_BY_UNIT: Record<string, string> = {
+  cup: 'cup',
+  'fluid ounce': 'fl oz',
+  tablespoon: 'tbsp',
+  teaspoon: 'tsp',
+};
+/** Units that denote a whole item rather than a part, a container or a volume of it. */
+const WHOLE_ITEM_UNITS = ['head', 'bulb', 'ear', 'piece', 'bar'];
+
+function weighVolume(amount: Amount, ml: number, food: Food): Weight {
+  const label = PORTION_LABEL_BY_UNIT[amount.unit ?? ''];
+  const measure = food.measures.find(other => other.label === label);
+  return {
+    grams: measure
+      ? amount.quantity * measure.grams
+      : ml * (food.gramsPerMl ?? ASSUMED_GRAMS_PER_ML),
+    portion: label ? { quantity: amount.quantity, label } : { quantity: ml, label: 'ml' },
+    isAssumed: food.gramsPerMl === undefined,
+  };
+}
+
+function findMeasure(food: Food, label: string | undefined): Measure | undefined {
+  return (
+    food.measures.find(measure => measure.label === label) ??
+    food.measures.find(measure => measure.label.split(' ').some(word => word === label))
+  );
+}
+
+function isWholeItem({ label }: Measure): boolean {
+  return splitWords(label).every(word => {
+    const unit = findUnit(word);
+    return unit === undefined || WHOLE_ITEM_UNITS.includes(unit);
+  });
+}
+
+function findItemMeasure(food: Food, size: Size | undefined): Measure | undefined {
+  const [defaultMeasure] = food.measures;
+  return (
+    food.measures.find(measure => measure.label === size) ??
+    (defaultMeasure && isWholeItem(defaultMeasure) ? defaultMeasure : undefined) ??
+    findMeasure(food, 'medium') ??
+    food.measures.find(isWholeItem)
+  );
+}
+
+/** Returns the unit that ends a name such as "garlic cloves" or "celery stalks". */
+function findTrailingUnit(foodText: string): string | undefined {
+  const unit = findUnit(pluralize.singular(splitWords(foodText).at(-1) ?? ''));
+  return unit && getTypicalAmount(unit) ? unit : undefined;
+}
+
+function getSizeFactor(size: Size | undefined, measureLabel: string): number {
+  return size === undefined || measureLabel.includes(size) ? 1 : SIZE_FACTORS[size];
+}
+
+function weighMeasure(quantity: number, measure: Measure, size: Size | undefined): Weight {
+  const sizeFactor = getSizeFactor(size, measure.label);
+  return {
+    grams: quantity * measure.grams * sizeFactor,
+    portion: sizeFactor === 1 ? { quantity, label: measure.label } : undefined,
+    isAssumed: false,
+  };
+}
+
+function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undefined {
+  const { quantity } = amount;
+  const unit = amount.unit ?? findTrailingUnit(name.foodText);
+  const isItemCount = unit === undefined || WHOLE_ITEM_UNITS.includes(unit);
+  const measure =
+    findMeasure(food, unit) ??
+    (unit === 'stick' ? findMeasure(food, 'stalk') : undefined) ??
+    (isItemCount ? findItemMeasure(food, name.size) : undefined);
+  if (measure) {
+    return weighMeasure(quantity, measure, name.size);
+  }
+  const typicalAmount = unit && getTypicalAmount(unit);
+  const unitGrams = typicalAmount && weighAmount(typicalAmount, food, name)?.grams;
+  if (unitGrams) {
+    return {
+      ...weighMeasure(quantity, { label: unit, grams: unitGrams }, name.size),
+      isAssumed: true,
+    };
+  }
+  if (quantity > MAX_ASSUMED_SERVING_COUNT && unit !== 'serving') {
+    return undefined;
+  }
+  return weighServings(quantity, food);
+}
+
+export function weighServings(
+  servingCount: number,
+  { defaultGrams, defaultPortion }: Food,
+): Weight {
+  return {
+    grams: servingCount * defaultGrams,
+    portion: defaultPortion && {
+      ...defaultPortion,
+      quantity: servingCount * defaultPortion.quantity,
+    },
+    isAssumed: true,
+  };
+}
+
+/** Converts one mass, volume or count of `food` to grams. */
+export function weighAmount(amount: Amount, food: Food, name: NameParts): Weight | undefined {
+  const grams = convertToBaseUnit(amount, 'mass');
+  if (grams !== undefined) {
+    return { grams, isAssumed: false };
+  }
+  const ml = convertToBaseUnit(amount, 'volume');
+  if (ml !== undefined) {
+    return weighVolume(amount, ml, food);
+  }
+  // A length, as in "a 5 cm piece of ginger", counts as one knob.
+  return weighCount(
+    hasUnitType(amount, 'length') ? { quantity: 1, unit: 'knob' } : amount,
+    food,
+    name,
+  );
+}

@@ -1,0 +1,73 @@
+import type { Food, FoodContext } from '../catalog/food';
+import { sumBy } from '../common/math';
+
+import { weighAmount, weighServings, type Weight } from './amountWeight';
+import { calculateEdibleShare } from './edibleShare';
+import { findSize, splitName, type NameParts } from './nameParts';
+import type { Equivalent, ParsedLine } from './parseLine';
+import { hasUnitType, isContainerUnit, type Amount } from './units';
+
+const SEASONING_PATTERN = /^(?:spices|salt)\b/i;
+const SEASONING_TO_TASTE: Amount = { quantity: 0.25, unit: 'teaspoon' };
+
+function weighSum(amounts: Amount[], food: Food, name: NameParts): Weight | undefined {
+  const weights = amounts.flatMap(amount => weighAmount(amount, food, name) ?? []);
+  if (weights.length <= 1) {
+    return weights[0];
+  }
+  return {
+    grams: sumBy(weights, weight => weight.grams),
+    isAssumed: weights.some(weight => weight.isAssumed),
+  };
+}
+
+/** Decides whether the 6 oz of "4 fillets (6 oz)" is per fillet, by which reading is nearer the estimate. */
+function isPerUnit(
+  { scope }: Equivalent,
+  statedGrams: number,
+  count: number,
+  estimatedGrams: number | undefined,
+): boolean {
+  if (scope !== 'unstated' || estimatedGrams === undefined) {
+    return scope === 'each';
+  }
+  const getDeviation = (grams: number): number => Math.abs(Math.log(grams / estimatedGrams));
+  return getDeviation(statedGrams * count) < getDeviation(statedGrams);
+}
+
+function weighWithoutAmount(food: Food, name: NameParts): Weight | undefined {
+  if (SEASONING_PATTERN.test(food.description)) {
+    return weighAmount(SEASONING_TO_TASTE, food, name);
+  }
+  return name.size ? weighAmount({ quantity: 1 }, food, name) : weighServings(1, food);
+}
+
+/** Returns the edible weight of `food` that `line` describes, or undefined when it cannot be derived. */
+export function weighLine(line: ParsedLine, food: Food, context: FoodContext): Weight | undefined {
+  const nameParts = splitName(line.name);
+  const name = { ...nameParts, size: findSize(line.measure) ?? nameParts.size };
+  const { amounts, equivalent } = line;
+  const [amount] = amounts;
+  if (!amount) {
+    return weighWithoutAmount(food, name);
+  }
+
+  const edibleShare = calculateEdibleShare(line, name, food, context);
+  const estimate = weighSum(amounts, food, name);
+  const stated = equivalent && weighSum(equivalent.amounts, food, name);
+  const isStatedByMass = equivalent?.amounts.some(other => hasUnitType(other, 'mass'));
+  const isVolume = hasUnitType(amount, 'volume');
+  if (stated && !hasUnitType(amount, 'mass') && (isStatedByMass || !isVolume)) {
+    const isMultiple =
+      !isVolume && isPerUnit(equivalent, stated.grams, amount.quantity, estimate?.grams);
+    const grams = stated.grams * (isMultiple ? amount.quantity : 1);
+    return { grams: grams * (isStatedByMass ? edibleShare : 1), isAssumed: stated.isAssumed };
+  }
+
+  // The catalog's measures are already edible weights.
+  const isPurchasedWeight =
+    hasUnitType(amount, 'mass') || (isContainerUnit(amount.unit) && estimate?.isAssumed);
+  return estimate && isPurchasedWeight
+    ? { ...estimate, grams: estimate.grams * edibleShare }
+    : estimate;
+}
