@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../common/arrays';
+import { detectItemAllergens } from '../allergens/detectAllergens';
 import { sumItemNutrients, type FoodItem } from '../food/foodItem';
 
 import type { FoodEntry } from './foodEntry';
@@ -9,11 +9,10 @@ export type FoodEntryDraft = Pick<FoodEntry, 'date' | 'slot' | 'source' | 'items
   Partial<Omit<FoodEntry, 'id' | 'totals' | 'allergensDetected'>>;
 
 function deriveFields(items: FoodItem[]): DerivedFields {
-  const allergenIds = items.flatMap(item => item.allergens ?? []).map(tag => tag.id);
   return {
     items,
     totals: sumItemNutrients(items),
-    allergensDetected: removeDuplicates(allergenIds),
+    allergensDetected: detectItemAllergens(items).map(tag => tag.id),
   };
 }
 

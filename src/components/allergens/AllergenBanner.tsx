@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AllergenCheck } from '../../hooks/allergens/useAllergenCheck';
+
+import { AllergenWarningBanner } from './AllergenWarningBanner';
+
+interface AllergenBannerProps {
+  check: AllergenCheck;
+  /** Omits the acknowledgement button, for a screen that saves nothing. */
+  isReadOnly?: boolean;
+}
+
+/** Renders nothing without a warning: the absence of a match never means that a food is safe. */
+export function AllergenBanner({ check, isReadOnly }: AllergenBannerProps): ReactElement | null {
+  const { t } = useTranslation('allergens');
+  if (check.warnings.length === 0) {
+    return null;
+  }
+  const action = { label: t('banner.acknowledge'), onPress: check.acknowledge };
+  return (
+    <AllergenWarningBanner
+      warnings={check.warnings}
+      action={check.isBlocking && !isReadOnly ? action : undefined}
+    />
+  );
+}

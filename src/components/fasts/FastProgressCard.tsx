@@ -1,0 +1,3 @@
+export function FastProgressCard(): null {
+  return null;
+}

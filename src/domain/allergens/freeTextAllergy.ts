@@ -1,0 +1,54 @@
+import { OTHER_ALLERGENS } from '../../data/allergens/otherAllergens';
+import { createLazyGetter } from '../common/lazy';
+import { createTermMatcher } from '../terms/termMatcher';
+import { isSeparator, tokenizeText } from '../terms/tokenize';
+
+import type { AllergenId, AllergenLevel, AllergenTag } from './allergen';
+import { detectAllergens } from './detectAllergens';
+
+type AllergyDetector = (text: string, tags: readonly AllergenTag[]) => AllergenLevel | undefined;
+
+/** Groups whose species are mixed or substituted: "mixed nuts" may contain cashew. */
+const SPECIES_GROUP_IDS: readonly AllergenId[] = ['tree_nuts', 'fish', 'shellfish'];
+
+const detectorsByAllergy = new Map<string, AllergyDetector>();
+
+function toStemPhrase(text: string): string {
+  return tokenizeText(text)
+    .filter(token => !isSeparator(token))
+    .join(' ');
+}
+
+const getOtherAllergensByName = createLazyGetter(
+  () =>
+    new Map(
+      OTHER_ALLERGENS.flatMap(allergen =>
+        allergen.names.map(name => [toStemPhrase(name), allergen] as const),
+      ),
+    ),
+);
+
+function createAllergyDetector(allergy: string): AllergyDetector {
+  const phrase = toStemPhrase(allergy);
+  const knownTerms = getOtherAllergensByName().get(phrase);
+  const ingredients = knownTerms ? [...knownTerms.names, knownTerms.ingredients].join() : phrase;
+  const matchTerms = createTermMatcher({ allergy: { ...knownTerms, ingredients } });
+  const groupIds = detectAllergens(allergy)
+    .filter(({ id, level }) => level === 'contains' && SPECIES_GROUP_IDS.includes(id))
+    .map(tag => tag.id);
+
+  return (text, tags) =>
+    matchTerms(text)[0]?.level ??
+    (tags.some(tag => groupIds.includes(tag.id)) ? 'may_contain' : undefined);
+}
+
+/** Returns the level of a free-text `allergy` in a food with the given `text` and allergen `tags`. */
+export function detectFreeTextAllergy(
+  allergy: string,
+  text: string,
+  tags: readonly AllergenTag[],
+): AllergenLevel | undefined {
+  const detectAllergy = detectorsByAllergy.get(allergy) ?? createAllergyDetector(allergy);
+  detectorsByAllergy.set(allergy, detectAllergy);
+  return detectAllergy(text, tags);
+}

@@ -1,0 +1,122 @@
+import type { TermSet } from '../../data/allergens/termSet';
+import type { AllergenLevel } from '../allergens/allergen';
+import { groupBy } from '../common/arrays';
+import { createLazyGetter } from '../common/lazy';
+
+import { buildPhraseIndex, findPhrases, type PhraseMatch } from './phraseIndex';
+import {
+  buildTextContext,
+  getQualifiedClauseIndex,
+  hasSubIngredients,
+  isNegated,
+  type TextContext,
+} from './textContext';
+import { tokenizeText } from './tokenize';
+
+type TermKind = keyof TermSet;
+type TermMatch = PhraseMatch<{ id: string; kind: TermKind }>;
+
+export interface Detection<Id> {
+  id: Id;
+  level: AllergenLevel;
+}
+
+export type TermMatcher<Id> = (text: string) => Detection<Id>[];
+
+/** Of two terms with the same range, the one whose kind is listed first applies. */
+const TERM_KINDS: readonly TermKind[] = [
+  'exemptions',
+  'lookAlikes',
+  'ingredients',
+  'products',
+  'possibleProducts',
+];
+const DEFINITE_KINDS: readonly TermKind[] = ['ingredients', 'products'];
+
+export function getHighestLevel(
+  levels: readonly (AllergenLevel | undefined)[],
+): AllergenLevel | undefined {
+  return levels.includes('contains') ? 'contains' : levels.find(level => level !== undefined);
+}
+
+/** Removes each match that lies inside a longer one. Partly overlapping matches both remain. */
+function removeNestedMatches(matches: readonly TermMatch[]): TermMatch[] {
+  let coveredEnd = 0;
+  return [...matches]
+    .sort((first, second) => first.start - second.start || second.end - first.end)
+    .filter(({ end }) => {
+      const isNested = end <= coveredEnd;
+      coveredEnd = Math.max(coveredEnd, end);
+      return !isNested;
+    });
+}
+
+/**
+ * Returns whether the precautionary statement names several ids. Such a statement uses the terms of
+ * labelling law, in which "nuts" excludes peanuts; "may contain nuts" alone can mean both.
+ */
+function isPrecautionItemised(matches: readonly TermMatch[], context: TextContext): boolean {
+  const namedIds = matches
+    .filter(
+      ({ start, value }) => context.precautionFlags[start] && DEFINITE_KINDS.includes(value.kind),
+    )
+    .map(match => match.value.id);
+  return new Set(namedIds).size > 1;
+}
+
+/** Returns the level that the matches of one TermSet establish. */
+function resolveLevel(
+  allMatches: readonly TermMatch[],
+  context: TextContext,
+  hasItemisedPrecaution: boolean,
+): AllergenLevel | undefined {
+  const matches = removeNestedMatches(allMatches).filter(match => !isNegated(match, context));
+  const exemptClauseIndexes = new Set(
+    matches
+      .filter(match => match.value.kind === 'exemptions')
+      .map(match => getQualifiedClauseIndex(match, context)),
+  );
+
+  function getMatchLevel(match: TermMatch): AllergenLevel | undefined {
+    const { kind } = match.value;
+    const isExempt = exemptClauseIndexes.has(context.clauseIndexes[match.start] ?? 0);
+    const isPrecaution = context.precautionFlags[match.start];
+    if (kind === 'ingredients' || (kind === 'products' && !isExempt)) {
+      return isPrecaution ? 'may_contain' : 'contains';
+    }
+    if (kind !== 'possibleProducts' || isExempt) {
+      return undefined;
+    }
+    const isSpecified = isPrecaution ? hasItemisedPrecaution : hasSubIngredients(match, context);
+    return isSpecified ? undefined : 'may_contain';
+  }
+
+  return getHighestLevel(matches.map(getMatchLevel));
+}
+
+/** Returns a function that detects the ids of `termSets` in a text. It indexes them on first use. */
+export function createTermMatcher<Id extends string>(
+  termSets: Record<Id, TermSet>,
+): TermMatcher<Id> {
+  const getIndex = createLazyGetter(() =>
+    buildPhraseIndex(
+      (Object.keys(termSets) as Id[]).flatMap(id =>
+        TERM_KINDS.map(kind => ({ phrases: termSets[id][kind] ?? '', value: { id, kind } })),
+      ),
+    ),
+  );
+
+  return text => {
+    const tokens = tokenizeText(text);
+    const matches = findPhrases(getIndex(), tokens);
+    if (matches.length === 0) {
+      return [];
+    }
+    const context = buildTextContext(tokens);
+    const hasItemisedPrecaution = isPrecautionItemised(matches, context);
+    return [...groupBy(matches, match => match.value.id)].flatMap(([id, idMatches]) => {
+      const level = resolveLevel(idMatches, context, hasItemisedPrecaution);
+      return level ? [{ id, level }] : [];
+    });
+  };
+}
