@@ -1,9 +1,21 @@
 import type { LogTarget } from '../../domain/diary/entryLocation';
-import type { RouteConfig } from '../routeConfig';
+import { LogFoodScreen } from '../../screens/logFood/LogFoodScreen';
+import { ManualEntryScreen } from '../../screens/logFood/ManualEntryScreen';
+import { FULL_SCREEN_OPTIONS, SHEET_OPTIONS, type RouteConfig } from '../routeConfig';
 
 export type LogFoodRouteParams = {
   LogFood: LogTarget;
-  ManualEntry: LogTarget & { barcode?: string };
+  ManualEntry: LogTarget & {
+    /** The code of a product that was not found; the food is remembered under it. */
+    barcode?: string;
+    /** The initial text of the name field. */
+    name?: string;
+    /** Edits this custom food instead of logging a new one. */
+    customFoodId?: string;
+  };
 };
 
-export const LOG_FOOD_ROUTES: RouteConfig[] = [];
+export const LOG_FOOD_ROUTES: RouteConfig[] = [
+  { name: 'LogFood', component: LogFoodScreen, options: SHEET_OPTIONS },
+  { name: 'ManualEntry', component: ManualEntryScreen, options: FULL_SCREEN_OPTIONS },
+];

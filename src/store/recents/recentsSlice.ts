@@ -1,13 +1,34 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { addEntryUses, recentFoodSchema, removeEntryUses } from '../../domain/food/recentFoods';
 import type { FileFormat } from '../../storage/fileFormat';
+import { recordRemoved } from '../diary/diarySlice';
+import { foodLogged } from '../diary/diaryThunks';
 
-const recentsStateSchema = z.object({});
+const recentsStateSchema = z.object({ foods: z.array(recentFoodSchema) });
 type RecentsState = z.infer<typeof recentsStateSchema>;
 
 export const recentsFormat: FileFormat<RecentsState> = { schema: recentsStateSchema };
 
-const initialState: RecentsState = {};
+const initialState: RecentsState = { foods: [] };
 
-export const recentsSlice = createSlice({ name: 'recents', initialState, reducers: {} });
+export const recentsSlice = createSlice({
+  name: 'recents',
+  initialState,
+  reducers: {},
+  // `current` avoids creating an Immer draft for each food that the rules read.
+  extraReducers: builder =>
+    builder
+      .addCase(foodLogged, (state, action) => {
+        state.foods = addEntryUses(current(state).foods, action.payload);
+      })
+      .addCase(recordRemoved, (state, { payload: { collection, record } }) => {
+        if (collection === 'foods') {
+          state.foods = removeEntryUses(current(state).foods, record.id);
+        }
+      }),
+  selectors: { selectStoredRecents: state => state.foods },
+});
+
+export const { selectStoredRecents } = recentsSlice.selectors;

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LogTarget } from '../../domain/diary/entryLocation';
+import { useFoodSearch } from '../../hooks/food/useFoodSearch';
+import { useNavigator } from '../../hooks/useNavigator';
+import { Button } from '../common/Button';
+import { NoMatchState } from '../food/NoMatchState';
+
+import { QuickAddList } from './QuickAddList';
+
+interface FoodSearchResultsProps {
+  query: string;
+  target: Required<LogTarget>;
+  /** The reading of `query` as a meal. It precedes the results and replaces the empty state. */
+  mealPreview?: ReactElement;
+}
+
+export function FoodSearchResults({
+  query,
+  target,
+  mealPreview,
+}: FoodSearchResultsProps): ReactElement {
+  const { t } = useTranslation('logFood');
+  const navigator = useNavigator();
+  const sections = useFoodSearch(query, 'meal');
+  if (mealPreview) {
+    return <QuickAddList target={target} sections={sections} header={mealPreview} />;
+  }
+
+  const manualEntryButton = (
+    <Button
+      variant="secondary"
+      icon="pencil-outline"
+      label={t('search.enterManually')}
+      onPress={() => navigator.navigate('ManualEntry', { ...target, name: query.trim() })}
+    />
+  );
+  return (
+    <QuickAddList
+      target={target}
+      sections={sections}
+      footer={sections.some(section => section.data.length > 0) ? manualEntryButton : undefined}
+      emptyState={<NoMatchState>{manualEntryButton}</NoMatchState>}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FoodSection } from '../../components/food/FoodSectionList';
+import { buildDefaultItem } from '../../domain/catalog/catalogItem';
+import type { FoodContext } from '../../domain/catalog/food';
+import { searchFoods } from '../../domain/catalog/foodSearch';
+import { convertItem, excludeFoods } from '../../domain/food/loggableFood';
+import {
+  selectAuthoredFoodSearch,
+  selectUserFoodSearch,
+} from '../../store/foodLibrary/foodLibrarySelectors';
+import { useAppSelector } from '../useAppStore';
+
+/** Returns the matches among the user's foods, then those in the catalog. */
+export function useFoodSearch(query: string, context: FoodContext): FoodSection[] {
+  const { t } = useTranslation('logFood');
+  // Recent foods and favourites have cooked values, which a recipe ingredient must not default to.
+  const searchUserFoods = useAppSelector(
+    context === 'meal' ? selectUserFoodSearch : selectAuthoredFoodSearch,
+  );
+
+  return useMemo(() => {
+    if (query.trim() === '') {
+      return [];
+    }
+    const userFoods = searchUserFoods(query);
+    const catalogFoods = searchFoods(query, context).map(food =>
+      convertItem(buildDefaultItem(food)),
+    );
+    return [
+      { key: 'user', title: t('search.ownFoods'), data: userFoods },
+      { key: 'catalog', title: t('search.catalog'), data: excludeFoods(catalogFoods, userFoods) },
+    ];
+  }, [query, context, searchUserFoods, t]);
+}
