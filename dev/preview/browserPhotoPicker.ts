@@ -1,5 +1,17 @@
 import type { PhotoPicker } from '../../src/services/photoPicker.service';
+import { drawSamplePlate } from '../modelServer/samplePlate';
 
+import { chooseFile } from './browserFiles';
+
+/** The camera returns a drawn plate; the photo library opens the browser's file dialog. */
 export function createBrowserPhotoPicker(): PhotoPicker {
-  return {};
+  return {
+    async pickPhoto(source) {
+      const file =
+        source === 'camera'
+          ? new Blob([drawSamplePlate()], { type: 'image/svg+xml' })
+          : await chooseFile('image/*');
+      return file && URL.createObjectURL(file);
+    },
+  };
 }

@@ -1,1 +1,6 @@
-export type PhotoPicker = object;
+export type PhotoSource = 'camera' | 'photoLibrary';
+
+export interface PhotoPicker {
+  /** Resolves to the URI of a temporary file, or to undefined when the user cancels. */
+  pickPhoto: (source: PhotoSource) => Promise<string | undefined>;
+}

@@ -1,13 +1,59 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { FREE_DAILY_PHOTO_COUNT } from '../../domain/api/analyseMeal';
+import { localDateSchema, timestampSchema, type LocalDate } from '../../domain/common/dates';
 import type { FileFormat } from '../../storage/fileFormat';
+import { selectNowMs, selectToday } from '../device/deviceSlice';
+import type { RootState } from '../rootReducer';
 
-const entitlementStateSchema = z.object({});
+const entitlementStateSchema = z.object({
+  premium: z.boolean(),
+  productId: z.string().optional(),
+  expiresAt: timestampSchema.optional(),
+  /** The successful photo analyses on `countDate`. */
+  dailyPhotoCount: z.int().nonnegative(),
+  countDate: localDateSchema,
+});
 type EntitlementState = z.infer<typeof entitlementStateSchema>;
 
 export const entitlementFormat: FileFormat<EntitlementState> = { schema: entitlementStateSchema };
 
-const initialState: EntitlementState = {};
+const initialState: EntitlementState = {
+  premium: false,
+  dailyPhotoCount: 0,
+  countDate: '1970-01-01',
+};
 
-export const entitlementSlice = createSlice({ name: 'entitlement', initialState, reducers: {} });
+function getPhotoCount({ countDate, dailyPhotoCount }: EntitlementState, date: LocalDate): number {
+  return countDate === date ? dailyPhotoCount : 0;
+}
+
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState,
+  reducers: {
+    photoAnalysisCounted(state, { payload: date }: PayloadAction<LocalDate>) {
+      state.dailyPhotoCount = getPhotoCount(state, date) + 1;
+      state.countDate = date;
+    },
+    /** The server refused a photo because its own count for the date has reached the limit. */
+    photoLimitReported(state, { payload: date }: PayloadAction<LocalDate>) {
+      state.dailyPhotoCount = Math.max(getPhotoCount(state, date), FREE_DAILY_PHOTO_COUNT);
+      state.countDate = date;
+    },
+  },
+});
+
+export const { photoAnalysisCounted, photoLimitReported } = entitlementSlice.actions;
+
+export function selectIsPremium(state: RootState): boolean {
+  const { premium, expiresAt } = state.entitlement;
+  return premium && (expiresAt === undefined || Date.parse(expiresAt) > selectNowMs(state));
+}
+
+/** Returns the free photo analyses that are left today, or undefined for Premium. */
+export function selectRemainingPhotoCount(state: RootState): number | undefined {
+  const usedCount = getPhotoCount(state.entitlement, selectToday(state));
+  return selectIsPremium(state) ? undefined : Math.max(0, FREE_DAILY_PHOTO_COUNT - usedCount);
+}
