@@ -1,0 +1,109 @@
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+/**
+ * Regional names and alternative spellings, each mapped to the words that SR28 uses, and the
+ * plurals for which the general rules give a wrong singular.
+ */
+export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    aubergine: 'eggplant',
+    barbeque: 'barbecue',
+    bbq: 'barbecue',
+    beetroot: 'beet',
+    breadcrumb: 'bread crumb',
+    brownies: 'brownie',
+    capsicum: 'bell pepper',
+    catsup: 'ketchup',
+    chile: 'chili',
+    chilli: 'chili',
+    chillies: 'chili',
+    cornflake: 'corn flake',
+    cornflour: 'cornstarch',
+    courgette: 'zucchini',
+    decaf: 'decaffeinated',
+    donut: 'doughnut',
+    fibre: 'fiber',
+    filet: 'fillet',
+    filo: 'phyllo',
+    flavour: 'flavor',
+    flavoured: 'flavored',
+    fries: 'fries',
+    garbanzo: 'chickpea',
+    gelatine: 'gelatin',
+    greens: 'greens',
+    haricot: 'navy',
+    houmous: 'hummus',
+    lasagne: 'lasagna',
+    linseed: 'flaxseed',
+    liquorice: 'licorice',
+    lite: 'light',
+    lowfat: 'low fat',
+    mangetout: 'snow pea',
+    mayo: 'mayonnaise',
+    milkshake: 'milk shake',
+    mince: 'ground',
+    non: 'free',
+    nonfat: 'fat free',
+    omelette: 'omelet',
+    pitta: 'pita',
+    prawn: 'shrimp',
+    quiches: 'quiche',
+    rapeseed: 'canola',
+    rocket: 'arugula',
+    savoury: 'savory',
+    skimmed: 'skim',
+    soya: 'soy',
+    swede: 'rutabaga',
+    sweetcorn: 'sweet corn',
+    sweets: 'candy',
+    tin: 'can',
+    tinned: 'canned',
+    veg: 'vegetable',
+    veggie: 'vegetable',
+    veggies: 'vegetable',
+    whisky: 'whiskey',
+    wholegrain: 'whole grain',
+    wholemeal: 'whole wheat',
+    wholewheat: 'whole wheat',
+    yoghurt: 'yogurt',
+  }),
+);
+
+export const STOP_WORDS = createWordSet('a an and de for in n of on or the to with');
+
+/** Terms for cut, size, quality or packaging, which do not change what the food is. */
+export const DESCRIPTOR_TERMS = createWordSet(`
+  about additional any assorted baby bag beaten big bite blanched boiling bone boneless bottle
+  bottled bought bowl box brand brewed bunch chilled chopped chunk chunky classic cleaned coarse
+  coarsely cold cooled cored cracked crumbled crushed cube cubed cup cut defrosted deseeded
+  deveined diced divided drained drizzle extra favorite favourite fillet fine finely firm flaked
+  floret fresh freshly garnish glass good grated ground half halved handful head heated homemade
+  hot hulled iced inch jar jarred julienned jumbo kernel large leaf leftover lightly lukewarm
+  mashed medium melted mild minced mini mixed natural optional organic original pack package
+  packaged packed packet peeled piece pitted plain plate portion prepared pure pureed quality
+  quartered regular rinsed ripe roughly scoop seasoned section seeded seedless segment serving
+  shaved shelled shredded side sifted size sized skinless skinned slice sliced slivered small
+  soaked soft softened spear sprig squeezed stale stalk stem store strip style taste thawed thick
+  thickly thin thinly toasted torn trimmed type unpeeled variety warm warmed washed wedge whisked
+  whole young
+`);
+
+/** Terms for a variety of a food. Another variety of the same food is still a close match. */
+export const MODIFIER_TERMS = createWordSet(`
+  added black brown creamy crispy crunchy dark enriched flavor flavored fortified free full golden
+  green lean less light low lower no part purple red reduced salted sharp skim skin smoked smooth
+  sodium spicy sweet sweetened unbleached unflavored unsalted unsweetened virgin white wild without
+  yellow
+`);
+
+/** Foods or nutrients that are modifiers in "low fat", "no salt" and "sugar free". */
+export const QUALIFIABLE_TERMS = createWordSet('calorie dairy fat gluten lactose salt sugar');
+export const QUALIFIER_TERMS = createWordSet(
+  'added free full half less low lower no reduced without',
+);
+
+/** The first segments of SR28 descriptions that name a category, as in "Fish, turbot, raw". */
+export const SR28_CATEGORY_PATTERN =
+  /^(?:alcoholic beverages?|beverages|candies|cereals[a-z -]*|cheese|crustaceans|desserts|fast foods?|fish|game meat|melons|mollusks|nuts|restaurant, [a-z ]+|seaweed|seeds|snacks|spices|squash, [a-z]+), /i;

@@ -1,0 +1,75 @@
+import {
+  DESCRIPTOR_TERMS,
+  MODIFIER_TERMS,
+  QUALIFIABLE_TERMS,
+  QUALIFIER_TERMS,
+} from '../../data/foodWords';
+
+import { getPreparation } from './preparation';
+import { convertWordToTerms, splitWords } from './terms';
+import { isKnownTerm, listCorrections } from './vocabulary';
+
+/** `head` is the noun that names the food: "milk" in "cold low-fat chocolate milk". */
+export type TermRole = 'head' | 'content' | 'modifier' | 'descriptor';
+
+export interface QueryTerm {
+  term: string;
+  role: TermRole;
+  /** Whether the term follows a preposition: "butter" in "toast with butter". */
+  isAccompaniment: boolean;
+}
+
+export const PREPOSITION_PATTERN = /\s(?:with|in|on|over|for|from)\s/i;
+
+const CLAUSE_SEPARATOR_PATTERN = /[,;()]/;
+const NUMBER_PATTERN = /^\d/;
+/** Most shorter words are one edit away from an unrelated food. */
+const MIN_CORRECTED_LENGTH = 5;
+
+function correctWord(word: string): string[] {
+  const terms = convertWordToTerms(word);
+  const isKnown = terms.every(term => isKnownTerm(term) || getPreparation(term));
+  if (isKnown || word.length < MIN_CORRECTED_LENGTH) {
+    return terms;
+  }
+  const correction = listCorrections(word).find(
+    term => term.length >= MIN_CORRECTED_LENGTH && term.startsWith(word.charAt(0)),
+  );
+  return correction === undefined ? terms : [correction];
+}
+
+function classifyTerm(term: string, previous = '', next = ''): TermRole {
+  if (DESCRIPTOR_TERMS.has(term) || getPreparation(term)) {
+    return 'descriptor';
+  }
+  const isQualified =
+    QUALIFIABLE_TERMS.has(term) &&
+    (QUALIFIER_TERMS.has(previous) || NUMBER_PATTERN.test(previous) || next === 'free');
+  return isQualified || MODIFIER_TERMS.has(term) || NUMBER_PATTERN.test(term)
+    ? 'modifier'
+    : 'content';
+}
+
+function parseClause(clause: string): QueryTerm[] {
+  return clause.split(PREPOSITION_PATTERN).flatMap((phrase, phraseIndex) =>
+    splitWords(phrase)
+      .flatMap(correctWord)
+      .map((term, index, terms) => ({
+        term,
+        role: classifyTerm(term, terms[index - 1], terms[index + 1]),
+        isAccompaniment: phraseIndex > 0,
+      })),
+  );
+}
+
+/** Returns the terms of `name`. The head is the last content term of the first clause with one. */
+export function parseMatchQuery(name: string): QueryTerm[] {
+  const clauses = name
+    .replace(/\b(bone|skin) (in|on)\b/gi, '$1-$2')
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .map(parseClause);
+  const head = clauses
+    .map(terms => terms.filter(term => term.role === 'content' && !term.isAccompaniment).pop())
+    .find(term => term !== undefined);
+  return clauses.flat().map(term => (term === head ? { ...term, role: 'head' } : term));
+}
