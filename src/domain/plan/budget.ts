@@ -1,0 +1,42 @@
+import { DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { sumBy } from '../common/math';
+import { buildPlanLines } from '../shopping/planLines';
+
+import type { CostContext } from './planContext';
+import type { PlannedMeal } from './plannedMeal';
+
+export interface PlanPeriod {
+  /** The dates that can still be planned, in ascending order; fewer than 7 in a week that has begun. */
+  dates: readonly LocalDate[];
+  /** Every meal of the week, including those on past dates. */
+  meals: readonly PlannedMeal[];
+  /** In minor units. */
+  budgetPerWeek: number;
+}
+
+/** Amounts are in minor units. */
+export interface BudgetSummary {
+  cost: number;
+  budget: number;
+  shortfall: number;
+  /** The foods that `cost` omits because their price is unknown. */
+  unpricedNames: string[];
+}
+
+/** Returns the share of the weekly budget for the dates that can be planned or have a meal. */
+export function calculatePeriodBudget({ dates, meals, budgetPerWeek }: PlanPeriod): number {
+  const dayCount = new Set([...dates, ...meals.map(meal => meal.date)]).size;
+  return Math.round((budgetPerWeek * dayCount) / DAYS_PER_WEEK);
+}
+
+export function summarizeBudget(period: PlanPeriod, context: CostContext): BudgetSummary {
+  const lines = buildPlanLines(period.meals, context, 'metric');
+  const cost = sumBy(lines, line => line.estCost ?? 0);
+  const budget = calculatePeriodBudget(period);
+  return {
+    cost,
+    budget,
+    shortfall: Math.max(0, cost - budget),
+    unpricedNames: lines.filter(line => line.estCost === undefined).map(line => line.name),
+  };
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import {
+  addLocalDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  localDateSchema,
+  type LocalDate,
+} from '../common/dates';
+import { MEAL_SLOTS, mealSlotSchema } from '../diary/mealSlot';
+import { SERVING_STEP } from '../household/portions';
+
+export const MAX_SERVINGS = 8;
+/** Cooked food is not planned for later than this many days after it is made. */
+const MAX_LEFTOVER_AGE_DAYS = 3;
+
+export const servingsSchema = z
+  .number()
+  .min(SERVING_STEP)
+  .max(MAX_SERVINGS)
+  .multipleOf(SERVING_STEP);
+
+export const plannedMealSchema = z.object({
+  id: z.string(),
+  date: localDateSchema,
+  slot: mealSlotSchema,
+  /** Absent for a meal that is only a note, such as "Dinner at church". */
+  recipeId: z.string().optional(),
+  templateId: z.string().optional(),
+  note: z.string().optional(),
+  /** The user's own portion. The household's portions are derived from it. */
+  servings: servingsSchema,
+  /** Generating again replaces only meals whose source is `generated`. */
+  source: z.enum(['user', 'generated']),
+  /** The meal at which this one is cooked. Read it through `findLeftoverSource`. */
+  leftoverOfId: z.string().optional(),
+  /** The diary entry that logged the user's portion. */
+  loggedEntryId: z.string().optional(),
+});
+export type PlannedMeal = z.infer<typeof plannedMealSchema>;
+
+/** Orders meals by date, then by slot. */
+export function compareMeals(first: PlannedMeal, second: PlannedMeal): number {
+  if (first.date !== second.date) {
+    return first.date < second.date ? -1 : 1;
+  }
+  return MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot);
+}
+
+export function listWeekMeals(meals: readonly PlannedMeal[], weekStart: LocalDate): PlannedMeal[] {
+  const nextWeekStart = addLocalDays(weekStart, DAYS_PER_WEEK);
+  return meals.filter(({ date }) => date >= weekStart && date < nextWeekStart).sort(compareMeals);
+}
+
+/**
+ * Returns the meal whose leftovers `meal` is. Returns undefined when `meal` is cooked fresh, which
+ * includes the case that either meal has since been removed, swapped or moved out of range.
+ */
+export function findLeftoverSource(
+  meal: PlannedMeal,
+  meals: readonly PlannedMeal[],
+): PlannedMeal | undefined {
+  return meals.find(
+    source =>
+      source.id === meal.leftoverOfId &&
+      source.recipeId === meal.recipeId &&
+      compareMeals(source, meal) < 0 &&
+      countDaysBetween(source.date, meal.date) <= MAX_LEFTOVER_AGE_DAYS,
+  );
+}
+
+/** Returns the later meals that are cooked together with `meal`. */
+export function listLeftoverMeals(meal: PlannedMeal, meals: readonly PlannedMeal[]): PlannedMeal[] {
+  return meals.filter(other => findLeftoverSource(other, [meal]));
+}
