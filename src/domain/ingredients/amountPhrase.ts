@@ -28,9 +28,10 @@ interface Term extends Amount {
 const IGNORED_UNIT_SPELLINGS =
   'large lg lg. medium md md. med med. small sm sm. m m. ft foot feet yard'.split(' ');
 
+const DOZEN = 12;
 const NUMBER = String.raw`(?:\d+ \d+/\d+|\d+/\d+|\d*\.\d+|\d+)`;
 const COUNT_PATTERN = new RegExp(
-  String.raw`^${NUMBER}(?:(?: ?- ?| to | or )${NUMBER})?(?= |,|\)|$)(?! ?(?:%|°|percent|degrees))`,
+  String.raw`^(?!00)${NUMBER}(?:(?: ?- ?| to | or )${NUMBER})?(?= |,|\)|$)(?! ?(?:%|°|percent|degrees))`,
 );
 const FILLER_PATTERN =
   /^(?:[ /+-]|(?:x|of|an?|plus|about|approximately|extra|very|small|sm|medium|med|large|lg|big|sized?|heaped|heaping|level|rounded|scant|generous|good|packed|piled|firmly|lightly|loosely|tightly|thick|thin|fat|whole|full|long|us|dry|fresh|thumb(?=-))\b\.?)/i;
@@ -77,7 +78,9 @@ function takeSum(terms: Term[]): Amount[] {
   const endIndex = terms.findIndex((term, index) => index > 0 && !term.isAddend);
   return terms
     .slice(0, endIndex === -1 ? undefined : endIndex)
-    .map(({ quantity, unit }) => ({ quantity, unit }));
+    .map(({ quantity, unit }) =>
+      unit === 'dozen' ? { quantity: quantity * DOZEN, unit: undefined } : { quantity, unit },
+    );
 }
 
 /** Prefers a mass to a volume, since it needs no density. */

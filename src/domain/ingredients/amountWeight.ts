@@ -6,7 +6,7 @@ import type { Measure, Portion } from '../food/foodItem';
 
 import type { NameParts, Size } from './nameParts';
 import { getTypicalAmount, SIZE_FACTORS } from './typicalAmounts';
-import { convertToBaseUnit, findUnit, hasUnitType, type Amount } from './units';
+import { convertToBaseUnit, findUnit, type Amount } from './units';
 
 export interface Weight {
   grams: number;
@@ -19,6 +19,8 @@ export interface Weight {
 const ASSUMED_GRAMS_PER_ML = 0.8;
 /** A larger count of a food without an item weight, such as "12 cashews", is not a number of servings. */
 const MAX_ASSUMED_SERVING_COUNT = 4;
+const SLICES_PER_ITEM = 8;
+const MM_PER_INCH = 25.4;
 
 const PORTION_LABEL_BY_UNIT: Record<string, string> = {
   cup: 'cup',
@@ -84,6 +86,13 @@ function weighMeasure(quantity: number, measure: Measure, size: Size | undefined
   };
 }
 
+function estimateUnitGrams(unit: string, food: Food, name: NameParts): number | undefined {
+  const typicalAmount = getTypicalAmount(unit);
+  const grams = typicalAmount && weighAmount(typicalAmount, food, name)?.grams;
+  const slicedItem = unit === 'slice' ? findMeasure(food, 'medium') : undefined;
+  return slicedItem ? slicedItem.grams / SLICES_PER_ITEM : grams;
+}
+
 function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undefined {
   const { quantity } = amount;
   const unit = amount.unit ?? findTrailingUnit(name.foodText);
@@ -95,8 +104,7 @@ function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undef
   if (measure) {
     return weighMeasure(quantity, measure, name.size);
   }
-  const typicalAmount = unit && getTypicalAmount(unit);
-  const unitGrams = typicalAmount && weighAmount(typicalAmount, food, name)?.grams;
+  const unitGrams = unit && estimateUnitGrams(unit, food, name);
   if (unitGrams) {
     return {
       ...weighMeasure(quantity, { label: unit, grams: unitGrams }, name.size),
@@ -107,6 +115,16 @@ function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undef
     return undefined;
   }
   return weighServings(quantity, food);
+}
+
+/** Weighs "a 5 cm piece of ginger" by its length, and "a 9-inch pie crust" as one item. */
+function weighLength(lengthMm: number, food: Food, name: NameParts): Weight | undefined {
+  const measure = findMeasure(food, 'inch');
+  const inches = lengthMm / MM_PER_INCH;
+  const weight = measure
+    ? { grams: inches * measure.grams }
+    : weighCount({ quantity: 1 }, food, name);
+  return weight && { ...weight, isAssumed: true };
 }
 
 export function weighServings(
@@ -133,10 +151,8 @@ export function weighAmount(amount: Amount, food: Food, name: NameParts): Weight
   if (ml !== undefined) {
     return weighVolume(amount, ml, food);
   }
-  // A length, as in "a 5 cm piece of ginger", counts as one knob.
-  return weighCount(
-    hasUnitType(amount, 'length') ? { quantity: 1, unit: 'knob' } : amount,
-    food,
-    name,
-  );
+  const lengthMm = convertToBaseUnit(amount, 'length');
+  return lengthMm === undefined
+    ? weighCount(amount, food, name)
+    : weighLength(lengthMm, food, name);
 }

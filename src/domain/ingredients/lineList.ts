@@ -27,7 +27,7 @@ export function isHeading(line: string): boolean {
   return /^\s*#+ /.test(line) || HEADING_PATTERNS.some(pattern => pattern.test(text));
 }
 
-function isAmountOnly(line: string): boolean {
+export function isAmountOnly(line: string): boolean {
   return (
     line.length <= MAX_AMOUNT_LENGTH &&
     AMOUNT_REMAINDER_PATTERN.test(parseIngredientLine(line).name)

@@ -9,6 +9,9 @@ import { hasUnitType, isContainerUnit, type Amount } from './units';
 
 const SEASONING_PATTERN = /^(?:spices|salt)\b/i;
 const SEASONING_TO_TASTE: Amount = { quantity: 0.25, unit: 'teaspoon' };
+const DIAMETER_PATTERN = /(\d+)[ -]?in(?:ch)?\b/i;
+/** Fits SR28's tortillas of 8, 10 and 12 inches (49, 72 and 117 g) within 8%. */
+const TORTILLA_GRAMS_PER_SQUARED_DIAMETER = 0.75;
 
 function weighSum(amounts: Amount[], food: Food, name: NameParts): Weight | undefined {
   const weights = amounts.flatMap(amount => weighAmount(amount, food, name) ?? []);
@@ -35,9 +38,13 @@ function isPerUnit(
   return getDeviation(statedGrams * count) < getDeviation(statedGrams);
 }
 
-function weighWithoutAmount(food: Food, name: NameParts): Weight | undefined {
+function weighWithoutAmount(line: ParsedLine, food: Food, name: NameParts): Weight | undefined {
   if (SEASONING_PATTERN.test(food.description)) {
     return weighAmount(SEASONING_TO_TASTE, food, name);
+  }
+  // Only the user knows whether an optional ingredient was used at all.
+  if (/\boptional\b/i.test(line.name)) {
+    return undefined;
   }
   return name.size ? weighAmount({ quantity: 1 }, food, name) : weighServings(1, food);
 }
@@ -49,7 +56,15 @@ export function weighLine(line: ParsedLine, food: Food, context: FoodContext): W
   const { amounts, equivalent } = line;
   const [amount] = amounts;
   if (!amount) {
-    return weighWithoutAmount(food, name);
+    return weighWithoutAmount(line, food, name);
+  }
+
+  const diameterInches = Number(DIAMETER_PATTERN.exec(`${line.measure} ${line.name}`)?.[1]);
+  if (!amount.unit && diameterInches > 0 && /^tortillas/i.test(food.description)) {
+    return {
+      grams: amount.quantity * diameterInches ** 2 * TORTILLA_GRAMS_PER_SQUARED_DIAMETER,
+      isAssumed: false,
+    };
   }
 
   const edibleShare = calculateEdibleShare(line, name, food, context);

@@ -2,7 +2,7 @@ import type { FoodContext } from '../catalog/food';
 import { matchFood, type FoodMatch } from '../catalog/foodMatcher';
 import { removeDuplicates } from '../common/arrays';
 
-import { splitName } from './nameParts';
+import { isDescription, splitName } from './nameParts';
 import type { ParsedLine } from './parseLine';
 import { hasUnitType } from './units';
 
@@ -13,6 +13,12 @@ const COOKED_PATTERN = /^(?:pre-?)?cooked(?! (?:according|as|per|until|in|for|to
 const CANNED_PATTERN = /\b(?:cans?|tins?)\b(?! (?:also|use|be))/i;
 const CITRUS_PATTERN = /\b(?:lemon|lime|orange|grapefruit)(?=s?$)/i;
 const ALTERNATIVE_PATTERN = /,? (?:and\/)?or |(?<=[a-z])\/(?=[a-z])/i;
+const VARIETY_PATTERN = /^[a-z-]+(?: [a-z-]+)?$/i;
+const INSTRUCTION_PATTERN = /(?<!flavou?r|sweeten|evaporat|condens|powder|\br)ed$/i;
+const QUALIFICATION_PATTERN =
+  / (?:(?:with|in|about) .*|\w+ removed|pods?|tips|tops|flakes|slivers|cutlets?)$/i;
+const TIE_SCORE_MARGIN = 0.1;
+const SIMPLIFIED_NAME_SCORE_FACTOR = 0.7;
 
 /** Reads "vegetable or chicken broth" as "vegetable broth" first, and "kale or collard greens" as "kale". */
 function listReadings(foodText: string): string[] {
@@ -33,10 +39,14 @@ function listStateWords(line: ParsedLine, notes: string[], context: FoodContext)
   if (/\bskin removed|\bskinned/i.test(details)) {
     words.push('skinless');
   }
+  if (context === 'meal') {
+    return removeDuplicates([...words, ...notes.filter(isDescription)]);
+  }
   // "2 cups rice, cooked" is measured after cooking, but "200 g rice, cooked" is weighed before it.
-  const isMeasuredCooked =
-    context === 'meal' || line.amounts.some(amount => hasUnitType(amount, 'volume'));
-  if (isMeasuredCooked && notes.some(note => COOKED_PATTERN.test(note))) {
+  const isWeighed = [...line.amounts, ...(line.equivalent?.amounts ?? [])].some(amount =>
+    hasUnitType(amount, 'mass'),
+  );
+  if (!isWeighed && notes.some(note => COOKED_PATTERN.test(note))) {
     words.push('cooked');
   }
   return removeDuplicates(words);
@@ -51,16 +61,56 @@ function findCitrusPart(foodText: string, notes: string[]): string | undefined {
   return fruit && part && `${fruit} ${part}`;
 }
 
-/** Returns the best catalog match among the readings of `line`; the earliest reading wins a tie. */
+/** Rewrites "sea salt and freshly ground pepper" as "salt and pepper", and "1 chicken" as a whole one. */
+function expandIdiom(foodText: string, { amounts: [amount] }: ParsedLine): string {
+  if (/\bsalt (?:and|&) .*pepper$/i.test(foodText)) {
+    return 'salt and pepper';
+  }
+  return amount && !amount.unit && /^chickens?$/i.test(foodText) ? 'whole chicken' : foodText;
+}
+
+/** Returns the reading of `foodText` that matches best; the earliest one wins a tie. */
+function selectReading(foodText: string, context: FoodContext): string {
+  const readings = listReadings(foodText);
+  if (readings.length === 1) {
+    return foodText;
+  }
+  const scores = readings.map(reading => matchFood(reading, context)?.score ?? 0);
+  const minScore = Math.max(...scores) - TIE_SCORE_MARGIN;
+  return readings[scores.findIndex(score => score >= minScore)] ?? foodText;
+}
+
+/** Restores the word order of "sugar, brown" and "flour (whole wheat)". */
+function prependVariety(foodText: string, notes: string[], context: FoodContext): string {
+  const names = notes.filter(note => VARIETY_PATTERN.test(note)).map(note => `${note} ${foodText}`);
+  return names.find(name => matchFood(name, context)?.score === 1) ?? foodText;
+}
+
+/** Matches "pineapple chunks in 100% juice" as "pineapple chunks", never strongly. */
+function matchSimplifiedName(name: string, context: FoodContext): FoodMatch | undefined {
+  const match = matchFood(name.replace(QUALIFICATION_PATTERN, ''), context);
+  return (
+    match && {
+      food: match.food,
+      score: match.score * SIMPLIFIED_NAME_SCORE_FACTOR,
+      isStrong: false,
+    }
+  );
+}
+
+/** Returns the catalog food that `line` names, in the state that its notes describe. */
 export function matchLine(line: ParsedLine, context: FoodContext): FoodMatch | undefined {
   const { foodText, notes } = splitName(line.name);
-  const stateWords = listStateWords(line, notes, context);
-  let bestMatch: FoodMatch | undefined;
-  for (const reading of listReadings(findCitrusPart(foodText, notes) ?? foodText)) {
-    const match = matchFood([...stateWords, reading].join(' '), context);
-    if (match && (!bestMatch || match.score > bestMatch.score)) {
-      bestMatch = match;
-    }
-  }
-  return bestMatch;
+  const reading = selectReading(
+    findCitrusPart(foodText, notes) ??
+      (context === 'recipe' ? expandIdiom(foodText, line) : foodText),
+    context,
+  );
+  // In a recipe, "potatoes, mashed" is an instruction; in a meal it is what was eaten.
+  const varietyNotes =
+    context === 'meal' ? notes : notes.filter(note => !INSTRUCTION_PATTERN.test(note));
+  const name = prependVariety(reading, varietyNotes, context);
+  const stateWords = listStateWords(line, notes, context).filter(word => !name.includes(word));
+  const match = matchFood([...stateWords, name].join(' '), context);
+  return match ?? matchSimplifiedName(name, context);
 }

@@ -44,7 +44,7 @@ const NUMBER_WORD_REWRITES: readonly Rewrite[] = [
   [/^three[ -]quarters? (?:of )?(?:an? )?/i, '3/4 '],
   [/^an? /i, '1 '],
   ...NUMBER_WORDS.split(' ').map((word, index): Rewrite => [
-    new RegExp(`^(\\d+ (?:or|to) )?${word} `, 'i'),
+    new RegExp(`^(\\d+ (?:or|to) )?${word}(?: |$)`, 'i'),
     `$01${index + 1} `,
   ]),
   [/^(\d+) (?:and|&) (?:a )?half /i, '$1 1/2 '],

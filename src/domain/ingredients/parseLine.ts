@@ -5,7 +5,7 @@ import { cleanLine, normalizeAmounts, startsWithNumberedName } from './normalize
 import { hasUnitType, isContainerUnit, isMassOrVolume, type Amount } from './units';
 
 /** Characters beyond this length are not parsed. */
-export const MAX_LINE_LENGTH = 300;
+const MAX_LINE_LENGTH = 300;
 
 /** A restatement of a line's amount by mass or volume, such as the size of a can. */
 export interface Equivalent {
@@ -24,9 +24,9 @@ export interface ParsedLine {
   equivalent?: Equivalent;
 }
 
-/** Text from this point on is about a substitute or a second ingredient. */
+/** Text from this point on is about a substitute, a second ingredient or a count of packages. */
 const DIGRESSION_PATTERN =
-  /\b(?:or (?:use |about )?\(?\d|substitut|plus\b|from\b|(?:dissolved|soaked|mixed|beaten|cut|divided) (?:in|into|with) \d[\d /.-]*(?![\d /.-]|in|cm))/i;
+  /\(\d+ \(|\b(?:or (?:use |about )?\(?\d|substitut|plus\b|from\b|(?:dissolved|soaked|mixed|beaten|cut|divided) (?:in|into|with) \d[\d /.-]*(?![\d /.-]|in|cm))/i;
 const NOTE_START_PATTERN =
   /(?:[(,;-]|\b(?:about|approx\.?|approximately|around|weighing|each)) ?$/i;
 const NUMBER_START_PATTERN = /[ (-](?=\.?\d)|[,(:-] ?(?=(?:a )?(?:pinch|dash|handful|splash))/gi;

@@ -1,10 +1,13 @@
+import { getFood } from '../catalog/catalog';
 import { buildCatalogItem } from '../catalog/catalogItem';
 import type { FoodContext } from '../catalog/food';
 import type { FoodItem } from '../food/foodItem';
 
+import { splitAtAmounts } from './compoundLine';
 import { listIngredientLines } from './lineList';
 import { weighLine } from './lineWeight';
 import { matchLine } from './matchLine';
+import { splitName } from './nameParts';
 import { parseIngredientLine, type ParsedLine } from './parseLine';
 
 export interface ResolvedLine {
@@ -18,15 +21,22 @@ export interface ResolvedLine {
   matchScore: number;
 }
 
-const MIN_MATCH_SCORE = 0.4;
 const ASSUMED_WEIGHT_SCORE_FACTOR = 0.7;
 const MAX_LINE_GRAMS = 50_000;
 /** "200 chicken" is a weight that lacks its unit rather than 200 pieces. */
 const MAX_PLAIN_COUNT = 60;
+const MALFORMED_NUMBER_PATTERN = /^\d+[./][\d./]* /;
 
-function isPlausible({ amounts }: ParsedLine, grams: number): boolean {
+function isPlausible({ amounts, name }: ParsedLine, grams: number): boolean {
+  const hasUnreadAmount = amounts.length === 0 && MALFORMED_NUMBER_PATTERN.test(name);
   const lacksUnit = amounts.some(({ quantity, unit }) => !unit && quantity > MAX_PLAIN_COUNT);
-  return !lacksUnit && grams > 0 && grams <= MAX_LINE_GRAMS;
+  return !hasUnreadAmount && !lacksUnit && grams > 0 && grams <= MAX_LINE_GRAMS;
+}
+
+/** Keeps the written name for the allergen check, since an inexact match can omit an allergen of it. */
+function addWrittenName(item: FoodItem, name: string): FoodItem {
+  const texts = [splitName(name).foodText, item.ingredientsText];
+  return { ...item, ingredientsText: texts.filter(Boolean).join('; ') };
 }
 
 export function resolveLine(line: string, context: FoodContext): ResolvedLine {
@@ -35,18 +45,29 @@ export function resolveLine(line: string, context: FoodContext): ResolvedLine {
   const unresolvedLine = { line, name, measure, matchScore: 0 };
   const match = matchLine(parsedLine, context);
   // A line without an amount may be a remark rather than a food, so it needs a strong match.
-  if (!match || match.score < MIN_MATCH_SCORE || (measure === '' && !match.isStrong)) {
+  if (!match || (measure === '' && !match.isStrong)) {
     return unresolvedLine;
   }
   const weight = weighLine(parsedLine, match.food, context);
   if (!weight || !isPlausible(parsedLine, weight.grams)) {
     return unresolvedLine;
   }
+  const item = buildCatalogItem(match.food, weight.grams, weight.portion);
   return {
     ...unresolvedLine,
-    item: buildCatalogItem(match.food, weight.grams, weight.portion),
+    item: match.score < 1 ? addWrittenName(item, name) : item,
     matchScore: match.score * (weight.isAssumed ? ASSUMED_WEIGHT_SCORE_FACTOR : 1),
   };
+}
+
+/** Returns the catalog food of `item` at the amount that `line` states, or else `item` itself. */
+export function applyLineAmount(line: string, item: FoodItem): FoodItem {
+  const parsedLine = parseIngredientLine(line);
+  const food = item.foodId === undefined ? undefined : getFood(item.foodId);
+  const weight = food && weighLine(parsedLine, food, 'recipe');
+  return weight && isPlausible(parsedLine, weight.grams)
+    ? buildCatalogItem(food, weight.grams, weight.portion)
+    : item;
 }
 
 /** Matches each ingredient line to a catalog food and weighs it. Drops headings and empty lines. */
@@ -54,5 +75,7 @@ export function resolveIngredientLines(
   lines: readonly string[],
   context: FoodContext,
 ): ResolvedLine[] {
-  return listIngredientLines(lines).map(line => resolveLine(line, context));
+  return listIngredientLines(lines)
+    .flatMap(line => splitAtAmounts(line, context))
+    .map(line => resolveLine(line, context));
 }

@@ -10,7 +10,7 @@ const GRAMS_BY_UNIT: Record<string, number> = {
   carton: 300, clove: 3, container: 225, cube: 5, dollop: 30, handful: 30, head: 550, jar: 400,
   knob: 15, leaf: 0.5, loaf: 570, pack: 280, package: 280, packet: 30, pat: 5, punnet: 250,
   scoop: 60, sheet: 20, slice: 25, spray: 0.3, sprig: 1, square: 10, stalk: 40, stick: 4,
-  tub: 250, wedge: 15,
+  tub: 250, wedge: 15, floret: 12, segment: 10, spear: 16,
 };
 
 // prettier-ignore

@@ -21,7 +21,7 @@ const COUNT_UNIT_SPELLINGS: readonly [string, string, ...string[]][] = [
   ['shot', 'shots'], ['slice', 'slices', 'rasher', 'rashers', 'strips'],
   ['splash', 'splashes', 'glug', 'glugs'], ['spray', 'sprays'], ['square', 'squares'],
   ['squeeze', 'squeezes'], ['stalk', 'stalks', 'rib', 'ribs'], ['tub', 'tubs'],
-  ['wedge', 'wedges'],
+  ['wedge', 'wedges'], ['floret', 'florets'], ['segment', 'segments'], ['spear', 'spears'],
 ];
 
 const EXTRA_SPELLINGS_BY_UNIT: Record<string, string[]> = {

@@ -1,6 +1,5 @@
 import type { AllergenTag } from '../allergens/allergen';
 import { removeDuplicates } from '../common/arrays';
-import { sumBy } from '../common/math';
 import { scaleFoodItem, sumItemNutrients, type FoodItem } from '../food/foodItem';
 import { scaleNutrients, type Nutrients } from '../nutrition/nutrients';
 
@@ -39,10 +38,12 @@ export function buildRecipeItem(recipe: Recipe, servingCount: number): FoodItem 
     .flatMap(name => name?.toLowerCase() ?? []);
   const serving: FoodItem = {
     name: recipe.title,
-    grams: sumBy(items, item => item.grams) / recipe.servings,
+    // The weight of the cooked dish is unknown: rice triples its own, and meat loses a quarter.
+    grams: 0,
     nutrients: calculatePerServing(recipe),
     edited: false,
     nutrientSource: 'recipe',
+    foodId: recipe.id,
     portion: { quantity: 1, label: 'serving' },
     illustration: recipe.illustration,
     allergens: mergeAllergenTags(items.flatMap(item => item.allergens ?? [])),

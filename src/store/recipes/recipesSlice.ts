@@ -23,8 +23,12 @@ export const recipesSlice = createSlice({
       state.recipes = state.recipes.filter(recipe => recipe.id !== action.payload);
     },
   },
-  selectors: { selectUserRecipes: state => state.recipes },
+  selectors: {
+    selectUserRecipes: state => state.recipes,
+    selectUserRecipe: (state, recipeId: string | undefined) =>
+      state.recipes.find(recipe => recipe.id === recipeId),
+  },
 });
 
 export const { recipeSaved, recipeRemoved } = recipesSlice.actions;
-export const { selectUserRecipes } = recipesSlice.selectors;
+export const { selectUserRecipes, selectUserRecipe } = recipesSlice.selectors;

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecipeAnalysis } from '../../hooks/recipeImport/useRecipeAnalysis';
+import { Button } from '../common/Button';
+
+export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }): ReactElement {
+  const { t } = useTranslation(['recipeImport', 'common']);
+  const { isOnline, isAnalysing, error, consentStatus, analyse, estimateOnDevice } = analysis;
+  if (isOnline && !error && consentStatus !== 'declined') {
+    return (
+      <Button
+        fill
+        isLoading={isAnalysing}
+        label={t(isAnalysing ? 'review.analysing' : 'review.analyse')}
+        onPress={analyse}
+      />
+    );
+  }
+  return (
+    <>
+      {isOnline && (
+        <Button
+          fill
+          variant="secondary"
+          label={t(error ? 'common:actions.retry' : 'review.analyse')}
+          onPress={analyse}
+        />
+      )}
+      <Button fill label={t('review.estimate')} onPress={estimateOnDevice} />
+    </>
+  );
+}
