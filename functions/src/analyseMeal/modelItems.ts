@@ -3,6 +3,7 @@ import type { ScoredItem } from '../../../src/domain/analysis/confidence';
 import { buildCatalogItem } from '../../../src/domain/catalog/catalogItem';
 import { matchFood } from '../../../src/domain/catalog/foodMatcher';
 import type { FoodContext } from '../../../src/domain/catalog/food';
+import { capitalizeText } from '../../../src/domain/common/text';
 import type { FoodItem } from '../../../src/domain/food/foodItem';
 
 import type { ModelItem } from './modelOutput';
@@ -15,8 +16,7 @@ const UNMATCHED_CONFIDENCE_FACTOR = 0.75;
 function buildItemName({ name, preparation }: ModelItem): string {
   const prefix = preparation?.trim() ?? '';
   const hasPrefix = ` ${name.toLowerCase()} `.includes(` ${prefix.toLowerCase()} `);
-  const fullName = (hasPrefix ? name : `${prefix} ${name.trim()}`).trim();
-  return fullName.charAt(0).toUpperCase() + fullName.slice(1);
+  return capitalizeText((hasPrefix ? name : `${prefix} ${name.trim()}`).trim());
 }
 
 function hasSimilarEnergy(catalogItem: FoodItem, { kcal, grams }: ModelItem): boolean {

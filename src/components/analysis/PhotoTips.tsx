@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { IllustrationTile } from '../common/Tile';
 
 const TIPS = [
-  { key: 'angle', illustration: 'shallow-pan-of-food', tint: 'action' },
+  { key: 'angle', illustration: 'green-salad', tint: 'action' },
   { key: 'light', illustration: 'sun', tint: 'warning' },
   { key: 'scale', illustration: 'fork-and-knife', tint: 'water' },
 ] as const;

@@ -1,4 +1,4 @@
-import { buildFoodEntry } from '../diary/buildFoodEntry';
+import { applyEntryEdits } from '../diary/entryEdits';
 import type { Analysis, FoodEntry } from '../diary/foodEntry';
 import type { FoodItem } from '../food/foodItem';
 
@@ -20,13 +20,12 @@ export function getSelectedAnalysisId(entry: FoodEntry): string | undefined {
   return entry.selectedAnalysisId ?? entry.analysisVersions.at(-1)?.id;
 }
 
-/** Returns `entry` with the items, name, totals and confidence of `estimate`. */
+/** Returns `entry` with the items and confidence of the estimate. */
 export function applyEstimate(
   entry: FoodEntry,
   { id, items, confidence }: Pick<Estimate, 'id' | 'items' | 'confidence'>,
 ): FoodEntry {
-  const name = items === entry.items ? entry.name : undefined;
-  return buildFoodEntry(entry.id, { ...entry, name, items, confidence, selectedAnalysisId: id });
+  return { ...applyEntryEdits(entry, { items }), confidence, selectedAnalysisId: id };
 }
 
 /** The first analysis supplies the entry's items. A later one changes nothing until it is selected. */

@@ -16,7 +16,6 @@ export function useCropGesture(
   pointsPerPixel: number,
 ): CropGesture {
   const pan = Gesture.Pan()
-    .withTestId('crop-pan')
     // Activates before the enclosing ScrollView does.
     .minDistance(1)
     .averageTouches(true)
@@ -28,7 +27,6 @@ export function useCropGesture(
       });
     });
   const pinch = Gesture.Pinch()
-    .withTestId('crop-pinch')
     .onChange(({ scaleChange }) => updatePosition({ zoom: position.get().zoom * scaleChange }))
     .onEnd(() => scheduleOnRN(changeZoom, position.get().zoom));
 

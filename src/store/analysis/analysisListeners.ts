@@ -87,3 +87,8 @@ function addPhotoFileListeners(startListening: AppStartListening): void {
     },
   });
 }
+
+export function addAnalysisListeners(startListening: AppStartListening): void {
+  addQueueListeners(startListening);
+  addPhotoFileListeners(startListening);
+}
