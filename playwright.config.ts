@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 
-import { MODEL_SERVER_PORT } from './dev/emulatorSettings';
 import { BROWSER_OPTIONS, PHONE_VIEWPORT } from './e2e/support/browser';
 
 const STATIC_PREVIEW_PORT = 8791;
@@ -33,6 +32,5 @@ export default defineConfig({
           command: `sirv build/preview --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
           port: STATIC_PREVIEW_PORT,
         },
-        { command: 'tsx dev/modelServer/main.ts', port: MODEL_SERVER_PORT },
       ],
 });

@@ -1,6 +1,9 @@
-// Usage: withEmulators.ts EMULATORS COMMAND. Runs COMMAND while the comma-separated EMULATORS run.
+// Usage: withEmulators.ts EMULATORS COMMAND.
+// Runs COMMAND while the comma-separated EMULATORS and the stand-in model server run.
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+
+import { concurrently } from 'concurrently';
 
 import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings';
 
@@ -21,8 +24,18 @@ const [emulators, command] = process.argv.slice(2);
 
 runCommand('npm run --silent catalog:sample');
 runCommand('npm run --silent functions:build:dev');
-runCommand(
-  `"${findFirebaseCli()}" emulators:exec --only ${emulators} --config dev/firebase.json ` +
-    `--project ${EMULATOR_PROJECT_ID} "${command}"`,
-  EMULATOR_ENVIRONMENT,
+const { result } = concurrently(
+  [
+    {
+      command:
+        `"${findFirebaseCli()}" emulators:exec --only ${emulators} --config dev/firebase.json ` +
+        `--project ${EMULATOR_PROJECT_ID} "${command}"`,
+      env: EMULATOR_ENVIRONMENT,
+    },
+    { command: 'tsx dev/modelServer/main.ts' },
+  ],
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'command-0' },
 );
+result.catch(() => {
+  process.exitCode = 1;
+});
