@@ -1,6 +1,8 @@
 import type { MonthKey } from '../domain/common/dates';
 
 export const DATA_DIRECTORY = 'data';
+/** Files of an export or restore in progress. Deleted at each launch. */
+export const TEMPORARY_DIRECTORY = 'temporary';
 export const AUTH_DIRECTORY = 'auth';
 
 export function getSlicePath(sliceName: string): string {

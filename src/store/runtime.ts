@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/services';
+import { completeDataReplacement } from '../storage/dataReplacement';
 import { createJsonStorage } from '../storage/jsonStorage';
 import { createWriteQueue } from '../storage/writeQueue';
 
@@ -24,6 +25,7 @@ export interface AppRuntime {
 const runtimeByServices = new WeakMap<Services, Promise<AppRuntime>>();
 
 async function createRuntime(services: Services): Promise<AppRuntime> {
+  await completeDataReplacement(services.fileSystem);
   const closeController = new AbortController();
   const storage = createJsonStorage({
     fileSystem: services.fileSystem,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { failureCauseSchema } from '../analysis/failureCause';
 import { localDateSchema, timestampSchema } from '../common/dates';
 import { foodItemSchema } from '../food/foodItem';
 import { nutrientsSchema } from '../nutrition/nutrients';
@@ -22,7 +23,7 @@ export const analysisSchema = z.object({
 export type Analysis = z.infer<typeof analysisSchema>;
 
 export const PHOTO_DIRECTORY = 'photos';
-const photoPathSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}/[\\w-]+\\.jpg$`));
+export const photoPathSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}/[\\w-]+\\.jpg$`));
 
 export const foodEntrySchema = z.object({
   id: z.string(),
@@ -36,7 +37,12 @@ export const foodEntrySchema = z.object({
   confidence: confidenceSchema,
   /** Path relative to the documents directory, whose absolute path changes on iOS updates. */
   photoUri: photoPathSchema.optional(),
+  /** The user's hint for the model, sent with each analysis of the photo. */
+  photoNote: z.string().optional(),
   analysisVersions: z.array(analysisSchema),
+  /** The element of analysisVersions that `items` derives from; absent means the last. */
+  selectedAnalysisId: z.string().optional(),
+  failureCause: failureCauseSchema.optional(),
   status: z.enum(['pending', 'analysed', 'failed', 'saved']),
   barcode: z.string().optional(),
   /** The planned meal that this entry was logged from. */
