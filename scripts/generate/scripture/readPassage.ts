@@ -30,7 +30,7 @@ function readVerse(book: string, chapter: number, verse: number): string {
     .filter(fragment => fragment.chapterNumber === chapter && fragment.verseNumber === verse)
     .map(fragment => fragment.value)
     .join(' ')
-    .replace(/\s+/g, ' ')
+    .replace(/ +/g, ' ')
     .trim();
   if (text === '') {
     throw new RangeError(`Book "${book}" has no text at chapter ${chapter}, verse ${verse}`);

@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COACH_APPEARANCE } from '../../constants/coaches';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import type { Passage } from '../../domain/faith/passage';
 import type { CoachId } from '../../domain/profile/profile';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { Card } from '../common/Card';
 import { Illustration } from '../common/Illustration';
 import { Column, Row } from '../common/Layout';
+import { PassageQuote } from '../faith/PassageQuote';
 
 interface CoachCardProps {
   coachId: CoachId;
@@ -18,7 +20,8 @@ interface CoachCardProps {
   message: string;
   /** A text button at the end of the title row. */
   action?: ButtonProps;
-  children?: ReactNode;
+  /** Quoted above the message, which comments on it. */
+  passage?: Passage;
 }
 
 export function CoachCard({
@@ -26,7 +29,7 @@ export function CoachCard({
   detail,
   message,
   action,
-  children,
+  passage,
 }: CoachCardProps): ReactElement {
   const { t } = useTranslation(['coaches', 'common']);
   const name = t(`common:coachNames.${coachId}`);
@@ -40,9 +43,11 @@ export function CoachCard({
           </AppText>
           {action && <Button variant="text" size="small" {...action} />}
         </Row>
-        <AppText testID="coach-message">{message}</AppText>
+        <Column gap="sm">
+          {passage && <PassageQuote passage={passage} />}
+          <AppText testID="coach-message">{message}</AppText>
+        </Column>
       </Column>
-      {children}
     </Card>
   );
 }

@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectProfile } from '../../store/profile/profileSlice';
+import { useCoachMessage } from '../../hooks/coach/useCoachMessage';
+import { useNavigator } from '../../hooks/useNavigator';
 
 import { CoachCard } from './CoachCard';
 
 export function CoachMessageCard(): ReactElement {
   const { t } = useTranslation('coaches');
-  const coachId = useAppSelector(state => selectProfile(state).coachId);
-  return <CoachCard coachId={coachId} message={t(`samples.${coachId}`)} />;
+  const navigator = useNavigator();
+  const { coachId, text, passage } = useCoachMessage();
+  return (
+    <CoachCard
+      coachId={coachId}
+      message={text}
+      passage={passage}
+      action={{
+        label: t('card.switch'),
+        'aria-label': t('card.switchLabel'),
+        onPress: () => navigator.navigate('CoachPicker'),
+      }}
+    />
+  );
 }

@@ -1,3 +1,6 @@
+import { DailyVerseScreen } from '../../screens/faith/DailyVerseScreen';
+import { RestDayScreen } from '../../screens/faith/RestDayScreen';
+import { SavedVersesScreen } from '../../screens/faith/SavedVersesScreen';
 import type { RouteConfig } from '../routeConfig';
 
 export type FaithRouteParams = {
@@ -6,4 +9,8 @@ export type FaithRouteParams = {
   RestDay: undefined;
 };
 
-export const FAITH_ROUTES: RouteConfig[] = [];
+export const FAITH_ROUTES: RouteConfig[] = [
+  { name: 'DailyVerse', component: DailyVerseScreen },
+  { name: 'SavedVerses', component: SavedVersesScreen },
+  { name: 'RestDay', component: RestDayScreen },
+];
