@@ -48,5 +48,6 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     imageEditor: createBrowserImageEditor(),
     photoPicker: createBrowserPhotoPicker(),
     sharing: new BrowserSharing(fileSystem),
+    systemUi: { setColorScheme: scheme => document.body.style.setProperty('color-scheme', scheme) },
   };
 }

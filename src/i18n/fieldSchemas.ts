@@ -9,7 +9,7 @@ export interface NumberFieldRules {
   min: number;
   max: number;
   isInteger?: boolean;
-  /** The field's own unit or currency symbol, which is ignored when typed with the number. */
+  /** The field's own unit, which is ignored when typed with the number. */
   unit?: string;
 }
 
@@ -21,6 +21,13 @@ export interface FieldSchemas {
   buildTextField: (maxLength: number) => z.ZodType<string, string>;
   /** Empty text parses to undefined. */
   buildOptionalTextField: (maxLength: number) => z.ZodType<string | undefined, string>;
+}
+
+/** Removes currency symbols and `unit` or its plural, as in "$150" and "154 lbs". */
+function removeUnit(text: string, unit: string | undefined): string {
+  const amountText = text.toLowerCase().replace(/\p{Sc}/gu, ' ');
+  const unitText = unit?.toLowerCase();
+  return unitText ? amountText.replace(`${unitText}s`, ' ').replace(unitText, ' ') : amountText;
 }
 
 export function createFieldSchemas(t: TFunction, locale: string): FieldSchemas {
@@ -41,8 +48,7 @@ export function createFieldSchemas(t: TFunction, locale: string): FieldSchemas {
     rules: NumberFieldRules,
     context: z.RefinementCtx,
   ): number {
-    const numberText = text.toLowerCase().replace(rules.unit?.toLowerCase() ?? '', ' ');
-    const result = parseNumberInput(numberText, locale);
+    const result = parseNumberInput(removeUnit(text, rules.unit), locale);
     const message = result.isValid
       ? findRuleViolation(result.value, rules)
       : t(`validation.number.${result.error}`, { text: text.trim() });

@@ -13,6 +13,7 @@ import type { Notifications } from './notifications.service';
 import type { Permissions } from './permissions.service';
 import type { PhotoPicker } from './photoPicker.service';
 import type { Sharing } from './sharing.service';
+import type { SystemUi } from './systemUi.service';
 
 /** Every external resource of the app. An entry point creates one instance and passes it to App. */
 export interface Services {
@@ -31,4 +32,5 @@ export interface Services {
   permissions: Permissions;
   photoPicker: PhotoPicker;
   sharing: Sharing;
+  systemUi: SystemUi;
 }

@@ -47,6 +47,7 @@ export async function createTestServices({
     }),
     imageEditor: new FakeImageEditor(),
     photoPicker: new FakePhotoPicker(),
+    systemUi: { setColorScheme: jest.fn() },
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

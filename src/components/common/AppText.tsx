@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorToken } from '../../constants/themes';
@@ -20,6 +20,9 @@ interface AppTextProps extends TextProps {
   fill?: boolean;
 }
 
+/** The line height of the enclosing AppText. A smaller one on a nested span would clip the line. */
+const LineHeightContext = createContext(0);
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -27,9 +30,11 @@ export function AppText({
   align,
   fill,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const lineHeight = Math.max(useContext(LineHeightContext), TEXT_VARIANTS[variant].lineHeight);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -37,12 +42,14 @@ export function AppText({
       style={[
         styles.text,
         TEXT_VARIANTS[variant],
-        { color: colors[tone], textAlign: align },
+        { color: colors[tone], textAlign: align, lineHeight },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         fill && styles.fill,
         style,
       ]}
-    />
+    >
+      <LineHeightContext value={lineHeight}>{children}</LineHeightContext>
+    </Text>
   );
 }
 

@@ -17,7 +17,8 @@ import { SheetHeader } from './SheetHeader';
 
 interface BottomSheetProps {
   title: string;
-  onClose: () => void;
+  /** Omit to prevent dismissal while an operation runs. */
+  onClose?: () => void;
   /** Buttons with `fill`, fixed below the content and above the keyboard. */
   footer?: ReactNode;
   /** Asks for confirmation before the user dismisses the sheet. */
@@ -43,7 +44,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : () => onClose();
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : () => onClose?.();
   const { gesture, translationStyle } = useSheetGesture(requestClose);
 
   return (
@@ -77,7 +78,7 @@ export function BottomSheet({
           >
             <GestureDetector gesture={gesture}>
               <View collapsable={false}>
-                <SheetHeader title={title} onClose={requestClose} />
+                <SheetHeader title={title} onClose={requestClose} isCloseDisabled={!onClose} />
               </View>
             </GestureDetector>
             {isFullHeight ? (

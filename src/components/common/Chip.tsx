@@ -47,7 +47,9 @@ const useStyles = createStylesHook(colors => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,

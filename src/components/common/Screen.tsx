@@ -5,7 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/layout';
-import { createStylesHook } from '../../hooks/useTheme';
+import type { ColorToken } from '../../constants/themes';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 import { Row } from './Layout';
 import { StorageBanner } from './StorageBanner';
@@ -18,6 +19,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Set for a form sheet, which starts below the status bar. */
   isSheet?: boolean;
+  /** The colour behind the status bar; defaults to the screen's background. */
+  statusBarTone?: ColorToken;
   children: ReactNode;
 }
 
@@ -35,19 +38,24 @@ export const SCREEN_SCROLL_PROPS = {
 } satisfies ScrollViewProps;
 
 /** The frame of every screen: safe areas, keyboard avoidance, storage errors and toasts. */
-export function Screen({ header, footer, isSheet, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isSheet,
+  statusBarTone = 'background',
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+      {!isSheet && (
+        <SafeAreaView edges={['top']} style={{ backgroundColor: colors[statusBarTone] }} />
+      )}
       <SafeAreaView
         testID="screen"
-        edges={{
-          top: isSheet ? 'off' : 'additive',
-          bottom: isTab ? 'off' : 'additive',
-          left: 'additive',
-          right: 'additive',
-        }}
+        edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={styles.screen}
       >
         {header}
@@ -66,12 +74,22 @@ export function Screen({ header, footer, isSheet, children }: ScreenProps): Reac
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** A change of this value remounts the content, scrolled to the top. */
+  contentKey?: string;
+}
+
 /** A Screen whose content scrolls, with the standard gap between its children. */
-export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+export function ScrollScreen({
+  contentKey,
+  children,
+  ...screenProps
+}: ScrollScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Screen {...screenProps}>
       <ScrollView
+        key={contentKey}
         {...SCREEN_SCROLL_PROPS}
         contentContainerStyle={[SCREEN_SCROLL_PROPS.contentContainerStyle, styles.content]}
       >

@@ -16,9 +16,15 @@ interface SheetHeaderProps {
   trailing?: ReactNode;
   /** Replaces the default, which returns to the previous screen. */
   onClose?: () => unknown;
+  isCloseDisabled?: boolean;
 }
 
-export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader({
+  title,
+  trailing,
+  onClose,
+  isCloseDisabled,
+}: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,6 +38,7 @@ export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps): Rea
         {trailing}
         <IconButton
           icon="close"
+          disabled={isCloseDisabled}
           tone="textMuted"
           label={t('actions.close')}
           onPress={onClose ?? (() => navigation.goBack())}

@@ -7,6 +7,7 @@ import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 
@@ -44,11 +45,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs" fill={fill}>
-      {!isLabelHidden && (
-        <AppText variant="caption" weight="semibold" tone="textMuted">
-          {label}
-        </AppText>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <Row
         gap="sm"
         style={[

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { TINTS, type Tint } from '../../constants/themes';
 import type { IllustrationName } from '../../data/illustrationNames';
+import { sumBy } from '../../domain/common/math';
 import { useTheme } from '../../hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -51,8 +52,9 @@ export function IllustrationTile({
   tint,
   size = MIN_TOUCH_SIZE,
 }: TileProps<IllustrationName>): ReactElement {
+  const nameHash = sumBy([...name], character => character.charCodeAt(0));
   return (
-    <TileFrame tint={tint ?? DEFAULT_TINTS[name.length % DEFAULT_TINTS.length]} size={size}>
+    <TileFrame tint={tint ?? DEFAULT_TINTS[nameHash % DEFAULT_TINTS.length]} size={size}>
       <Illustration name={name} size={Math.round(size * ILLUSTRATION_SIZE_RATIO)} />
     </TileFrame>
   );

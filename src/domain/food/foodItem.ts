@@ -24,7 +24,7 @@ export const foodItemSchema = z.object({
   nutrients: nutrientsSchema,
   edited: z.boolean(),
   nutrientSource: z.enum(['usda', 'model', 'label', 'recipe', 'user']),
-  /** The catalog food that supplied the nutrients. */
+  /** The id of the catalog food, custom food or recipe that supplied the nutrients. */
   foodId: z.string().optional(),
   /** The amount in a household measure; absent when it was entered as a weight. */
   portion: portionSchema.optional(),
@@ -51,4 +51,8 @@ export function scaleFoodItem(item: FoodItem, factor: number): FoodItem {
 
 export function sumItemNutrients(items: readonly FoodItem[]): Nutrients {
   return sumNutrients(items.map(item => item.nutrients));
+}
+
+export function joinItemNames(items: readonly FoodItem[]): string {
+  return items.map(item => item.name).join(', ');
 }

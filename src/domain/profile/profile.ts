@@ -56,3 +56,12 @@ export const profileSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The fields that the onboarding questions collect. */
+export const profileAnswersSchema = profileSchema.omit({
+  id: true,
+  createdAt: true,
+  theme: true,
+  planEmail: true,
+});
+export type ProfileAnswers = z.infer<typeof profileAnswersSchema>;

@@ -18,6 +18,7 @@ import { createNativeNotifications } from './notifications';
 import { nativePermissions } from './permissions';
 import { createNativePhotoPicker } from './photoPicker';
 import { nativeSharing } from './sharing';
+import { nativeSystemUi } from './systemUi';
 
 interface NativeServicesOptions {
   functionsUrl: string;
@@ -48,5 +49,6 @@ export function createNativeServices({
     permissions: nativePermissions,
     photoPicker: createNativePhotoPicker(),
     sharing: nativeSharing,
+    systemUi: nativeSystemUi,
   };
 }

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from './AppText';
+
+export function FieldLabel({ children }: { children: string }): ReactElement {
+  return (
+    <AppText variant="caption" weight="semibold" tone="textMuted">
+      {children}
+    </AppText>
+  );
+}

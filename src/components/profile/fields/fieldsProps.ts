@@ -1,0 +1,5 @@
+import type { ProfileForm } from '../../../hooks/profile/useProfileForm';
+
+export interface FieldsProps {
+  form: ProfileForm;
+}
