@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodContext } from '../../domain/catalog/food';
@@ -21,6 +21,8 @@ interface FoodPickerSheetProps {
   /** The caller closes the sheet. */
   onSelect: (item: FoodItem) => unknown;
   onClose: () => void;
+  /** A nested sheet. */
+  children?: ReactNode;
 }
 
 export function FoodPickerSheet({
@@ -29,6 +31,7 @@ export function FoodPickerSheet({
   initialGrams = 0,
   onSelect,
   onClose,
+  children,
 }: FoodPickerSheetProps): ReactElement {
   const { t } = useTranslation('logFood');
   const [query, setQuery] = useState(initialQuery);
@@ -64,6 +67,7 @@ export function FoodPickerSheet({
           )
         }
       />
+      {children}
     </BottomSheet>
   );
 }

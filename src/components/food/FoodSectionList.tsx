@@ -35,8 +35,7 @@ export function FoodSectionList({
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
       sections={sections.filter(section => section.data.length > 0)}
-      // Two recipes with one title have the same food key.
-      keyExtractor={(food, index) => `${index}:${getFoodKey(food)}`}
+      keyExtractor={getFoodKey}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spacer}
       ListFooterComponent={footer}

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import type { IllustrationName } from '../../data/illustrationNames';
 import type { LogTarget } from '../../domain/diary/entryLocation';
 import { useRecentSections } from '../../hooks/logFood/useRecentSections';
@@ -54,12 +56,20 @@ export function FoodBrowser({ target }: { target: Required<LogTarget> }): ReactE
       header={
         <Column gap="md">
           <LogMethodButtons target={target} />
-          <SegmentedControl
-            label={t('lists.label')}
-            options={LIST_NAMES.map(value => ({ value, label: t(`lists.${value}`) }))}
-            value={listName}
-            onChange={setListName}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.tabScroller}
+            contentContainerStyle={styles.tabs}
+          >
+            <SegmentedControl
+              label={t('lists.label')}
+              options={LIST_NAMES.map(value => ({ value, label: t(`lists.${value}`) }))}
+              value={listName}
+              onChange={setListName}
+            />
+          </ScrollView>
         </Column>
       }
       emptyState={
@@ -82,3 +92,8 @@ export function FoodBrowser({ target }: { target: Required<LogTarget> }): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tabScroller: { marginHorizontal: -SPACING.lg },
+  tabs: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.lg },
+});

@@ -12,22 +12,12 @@ import { QuickAddList } from './QuickAddList';
 interface FoodSearchResultsProps {
   query: string;
   target: Required<LogTarget>;
-  /** The reading of `query` as a meal. It precedes the results and replaces the empty state. */
-  mealPreview?: ReactElement;
 }
 
-export function FoodSearchResults({
-  query,
-  target,
-  mealPreview,
-}: FoodSearchResultsProps): ReactElement {
+export function FoodSearchResults({ query, target }: FoodSearchResultsProps): ReactElement {
   const { t } = useTranslation('logFood');
   const navigator = useNavigator();
   const sections = useFoodSearch(query, 'meal');
-  if (mealPreview) {
-    return <QuickAddList target={target} sections={sections} header={mealPreview} />;
-  }
-
   const manualEntryButton = (
     <Button
       variant="secondary"

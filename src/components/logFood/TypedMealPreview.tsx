@@ -60,6 +60,7 @@ export function TypedMealPreview({
     <Column gap="md">
       <AllergenBanner check={allergenCheck} />
       <FastConflictNotice items={items} date={date} />
+      {!isCaloriesOnly && <ListCard>{parts.map(renderPart)}</ListCard>}
       {items.length > 0 && (
         <MealSummaryCard
           nutrients={nutrients}
@@ -67,12 +68,10 @@ export function TypedMealPreview({
           leading={isCaloriesOnly && <FoodTile item={items[0]} size={SUMMARY_TILE_SIZE} />}
         />
       )}
-      {isCaloriesOnly ? (
+      {isCaloriesOnly && (
         <AppText variant="caption" tone="textMuted">
           {t('quickCalories.hint')}
         </AppText>
-      ) : (
-        <ListCard>{parts.map(renderPart)}</ListCard>
       )}
       {unresolvedCount === 0 && <DayEffectCard date={date} addedNutrients={nutrients} />}
     </Column>

@@ -35,7 +35,7 @@ export function DayEffectCard({ date, ...nutrients }: DayEffectCardProps): React
   }
 
   const change = { ...nutrients, dayNutrients };
-  const kcal = Math.round(projectDayAmount('kcal', change));
+  const kcal = Math.round(projectDayAmount('kcal', change) ?? 0);
   return (
     <Card>
       <Column accessible gap="xs">
@@ -68,14 +68,16 @@ export function DayEffectCard({ date, ...nutrients }: DayEffectCardProps): React
                 {t(`common:nutrients.${key}`)}
               </AppText>
               <ProgressBar
-                progress={grams / Math.max(1, targets[key])}
+                progress={(grams ?? 0) / Math.max(1, targets[key])}
                 tone={MACRO_COLORS[key].fill}
               />
               <AppText variant="caption" tone="textMuted">
-                {t('dayEffect.ofTarget', {
-                  amount: formatNumber(grams),
-                  target: formatGrams(targets[key]),
-                })}
+                {grams === undefined
+                  ? t('common:unknown')
+                  : t('dayEffect.ofTarget', {
+                      amount: formatNumber(grams),
+                      target: formatGrams(targets[key]),
+                    })}
               </AppText>
             </Column>
           );

@@ -17,7 +17,7 @@ export function getItemKey(item: FoodItem, barcode?: string): string {
 }
 
 /** Identifies `food` regardless of the amounts and the order of its items. */
-export function getFoodKey({ items, barcode }: LoggableFood): string {
+export function getFoodKey({ items, barcode }: Pick<LoggableFood, 'items' | 'barcode'>): string {
   return items
     .map(item => getItemKey(item, barcode))
     .sort()

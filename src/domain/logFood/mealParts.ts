@@ -2,11 +2,15 @@ import { extractTerms } from '../catalog/terms';
 import { sumBy } from '../common/math';
 import { scaleFoodItem, type FoodItem } from '../food/foodItem';
 import { parseIngredientLine } from '../ingredients/parseLine';
+import type { ResolvedLine } from '../ingredients/resolveLines';
 import { resolveTypedMeal } from '../ingredients/typedMeal';
 import { convertToBaseUnit, findUnit, hasUnitType, type Amount } from '../ingredients/units';
 import { applyWeight, DEFAULT_PORTION } from '../portion/portionAmount';
 
-import { MAX_PORTION_KCAL } from './quickCalories';
+import { buildCalorieItem, MAX_PORTION_KCAL, parseCalorieQuery } from './quickCalories';
+
+/** A number whose value does not depend on the locale. */
+const PLAIN_KCAL_PATTERN = /^\d{1,4}$/;
 
 export interface MealPart {
   /** Unique in the meal, and unchanged by edits to other parts. */
@@ -73,6 +77,20 @@ function resolveAuthoredItem(line: string, authoredItems: ItemsByName): FoodItem
   return item && item.nutrients.kcal <= MAX_PORTION_KCAL ? item : undefined;
 }
 
+/** Stated calories take precedence, so that "sauce 40 kcal" is not read as 40 servings. */
+function resolvePartItem(
+  { line, item }: ResolvedLine,
+  authoredItems: ItemsByName,
+): FoodItem | undefined {
+  const calorieQuery = parseCalorieQuery(line);
+  if (!calorieQuery) {
+    return resolveAuthoredItem(line, authoredItems) ?? item;
+  }
+  return PLAIN_KCAL_PATTERN.test(calorieQuery.kcalText)
+    ? buildCalorieItem(calorieQuery.name || line, Number(calorieQuery.kcalText))
+    : undefined;
+}
+
 /**
  * Splits `query` into foods with amounts; a name in `authoredItems` takes precedence over the
  * catalog. Returns no parts for one name without an amount, which is a search.
@@ -90,10 +108,14 @@ export function listMealParts(query: string, authoredItems: ItemsByName): MealPa
   if (lines.length === 1 && lines[0]?.measure === '') {
     return [];
   }
-  return lines.map(({ line, name, item }, index) => ({
-    key: `${lines.slice(0, index).filter(other => other.line === line).length}:${line}`,
-    line,
-    name,
-    item: resolveAuthoredItem(line, authoredItems) ?? item,
-  }));
+  return lines.map((resolvedLine, index) => {
+    const { line, name } = resolvedLine;
+    const repeatCount = lines.slice(0, index).filter(other => other.line === line).length;
+    return {
+      key: `${repeatCount}:${line}`,
+      line,
+      name,
+      item: resolvePartItem(resolvedLine, authoredItems),
+    };
+  });
 }

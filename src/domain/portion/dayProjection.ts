@@ -7,11 +7,11 @@ interface DayChange {
   replacedNutrients?: Nutrients;
 }
 
-/** Returns the day's known amount of `key` after the change. */
+/** Returns the day's known amount of `key` after the change, or undefined when none is known. */
 export function projectDayAmount(
   key: MacroKey | 'kcal',
   { dayNutrients, addedNutrients, replacedNutrients }: DayChange,
-): number {
+): number | undefined {
   const keptAmount = Math.max(0, (dayNutrients[key] ?? 0) - (replacedNutrients?.[key] ?? 0));
-  return keptAmount + (addedNutrients[key] ?? 0);
+  return keptAmount > 0 ? keptAmount + (addedNutrients[key] ?? 0) : addedNutrients[key];
 }

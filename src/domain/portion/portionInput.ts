@@ -1,86 +1,94 @@
 import { parseNumberInput } from '../common/numberInput';
-import { GRAMS_PER_OZ, KG_PER_LB } from '../common/units';
 import type { FoodItem } from '../food/foodItem';
+import { normalizeAmounts } from '../ingredients/normalizeLine';
+import { convertToBaseUnit, findUnit } from '../ingredients/units';
 
 import { singularizeMeasureLabel } from './measureText';
 import { DEFAULT_PORTION, MAX_PORTION_GRAMS, MIN_QUANTITY } from './portionAmount';
 
-const GRAMS_PER_KG = 1000;
 const MAX_QUANTITY = 10_000;
-
-const GRAMS_BY_UNIT = new Map([
-  ['g', 1],
-  ['gr', 1],
-  ['gm', 1],
-  ['gram', 1],
-  ['kg', GRAMS_PER_KG],
-  ['oz', GRAMS_PER_OZ],
-  ['ounce', GRAMS_PER_OZ],
-  ['lb', KG_PER_LB * GRAMS_PER_KG],
-  ['pound', KG_PER_LB * GRAMS_PER_KG],
-]);
+/** A larger number without a label is more probably a weight than a count of servings. */
+const MAX_UNLABELLED_QUANTITY = 10;
 
 const DIGIT = String.raw`[\d０-９¼-¾⅐-⅞]`;
 const NUMBER = `[-−.]?${DIGIT}(?:[., /]?${DIGIT})*`;
+const DIGIT_PATTERN = new RegExp(DIGIT);
 const WEIGHT_PATTERN = new RegExp(
-  String.raw`(${NUMBER}) ?(${[...GRAMS_BY_UNIT.keys()].join('|')})s?\b\.?`,
+  String.raw`(${NUMBER}) ?(g|gr|gm|gram|kg|oz|ounce|lb|pound)s?\b\.?`,
 );
 const LEADING_NUMBER_PATTERN = new RegExp(`^${NUMBER}`);
-/** "2 x 45 g" and "2 (45 g) bars" do not say whether the weight is that of one or of both. */
-const MULTIPLIER_PATTERN = new RegExp(`^${NUMBER}[ (]*$|(?:\\bx|[×*]|${DIGIT}x) ?$`);
-const INVALID_LABEL_PATTERN = new RegExp(String.raw`${DIGIT}|.\beach\b`);
+/** Matches the text before the weight in "2 x 45 g" and "2 (45 g) bars", where it is not the total. */
+const MULTIPLIER_PATTERN = new RegExp(String.raw`^${NUMBER}[ (]*$|(?:\bx|[×*]|${DIGIT}x) ?$`);
+const PER_UNIT_PATTERN = /.\beach\b/;
+const SEPARATOR_PATTERN = /^[ ,(/=]+|[ ,()/=-]+$|\( ?\)/g;
 
-type ItemAmount = Pick<FoodItem, 'grams' | 'portion'>;
-export type PortionInputResult =
-  | { isValid: true; amount: ItemAmount }
-  | { isValid: false; error: 'invalid' | 'ambiguous' | 'outOfRange' };
+type PortionInputError = 'invalid' | 'ambiguous' | 'outOfRange' | 'missingUnit';
+type PortionInputResult =
+  | { isValid: true; amount: Pick<FoodItem, 'grams' | 'portion'> }
+  | { isValid: false; error: PortionInputError };
 
-function isWithinRange(value: number, max: number): boolean {
-  return value >= MIN_QUANTITY && value <= max;
+/** Returns the number in `text` times `unitSize`, which must be within [MIN_QUANTITY, max]. */
+function parseAmount(
+  text: string,
+  unitSize: number,
+  max: number,
+  locale: string,
+): number | PortionInputError {
+  const result = parseNumberInput(text, locale);
+  if (!result.isValid) {
+    return result.error === 'ambiguous' ? 'ambiguous' : 'invalid';
+  }
+  const amount = result.value * unitSize;
+  return amount >= MIN_QUANTITY && amount <= max ? amount : 'outOfRange';
+}
+
+function parseWeight(
+  [, numberText = '', unit = '']: RegExpExecArray,
+  locale: string,
+): number | PortionInputError {
+  const unitGrams = convertToBaseUnit({ quantity: 1, unit: findUnit(unit) }, 'mass') ?? 1;
+  return parseAmount(numberText, unitGrams, MAX_PORTION_GRAMS, locale);
+}
+
+function parseMeasure(input: string, grams: number, locale: string): PortionInputResult {
+  // normalizeAmounts converts number words, as in "half a pizza".
+  const text = DIGIT_PATTERN.test(input) ? input : normalizeAmounts(input);
+  const quantityText = LEADING_NUMBER_PATTERN.exec(text)?.[0] ?? '';
+  const label = singularizeMeasureLabel(text.slice(quantityText.length).trim());
+  const quantity = parseAmount(quantityText || '1', 1, MAX_QUANTITY, locale);
+  if (DIGIT_PATTERN.test(label) || PER_UNIT_PATTERN.test(label)) {
+    return { isValid: false, error: 'invalid' };
+  }
+  if (typeof quantity === 'string') {
+    return { isValid: false, error: quantity };
+  }
+  if (label === '' && quantity > MAX_UNLABELLED_QUANTITY) {
+    return { isValid: false, error: 'missingUnit' };
+  }
+  return {
+    isValid: true,
+    amount: { grams, portion: { quantity, label: label || DEFAULT_PORTION.label } },
+  };
 }
 
 /** Parses a measure, a weight or both: "1 bowl", "250 g", "2 bars (90 g)". Empty text is one serving. */
 export function parsePortionInput(input: string, locale: string): PortionInputResult {
   const text = input
     .toLowerCase()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Cf}|^\s*per\s/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
   const weightMatch = WEIGHT_PATTERN.exec(text);
-  const [weightText = '', weightNumberText = '0', weightUnit = 'g'] = weightMatch ?? [];
-  const measureText = text
-    .replace(weightText, '')
-    .replace(/\( ?\)/, '')
-    .replace(/^[ ,(/=]+|[ ,)/=-]+$|^(?:an?|one|per) /g, '');
-  const quantityText = LEADING_NUMBER_PATTERN.exec(measureText)?.[0] ?? '';
-  const label = measureText.slice(quantityText.length).trim();
-  if (
-    INVALID_LABEL_PATTERN.test(label) ||
-    MULTIPLIER_PATTERN.test(text.slice(0, weightMatch?.index ?? 0))
-  ) {
-    return { isValid: false, error: 'invalid' };
+  if (!weightMatch) {
+    return parseMeasure(text, 0, locale);
   }
-
-  const weight = parseNumberInput(weightNumberText, locale);
-  const quantity = parseNumberInput(quantityText || '1', locale);
-  if (!weight.isValid || !quantity.isValid) {
-    const isAmbiguous = [weight, quantity].some(
-      result => !result.isValid && result.error === 'ambiguous',
-    );
-    return { isValid: false, error: isAmbiguous ? 'ambiguous' : 'invalid' };
+  const isWeightPerUnit = MULTIPLIER_PATTERN.test(text.slice(0, weightMatch.index));
+  const grams = isWeightPerUnit ? 'invalid' : parseWeight(weightMatch, locale);
+  if (typeof grams === 'string') {
+    return { isValid: false, error: grams };
   }
-
-  const grams = weight.value * (GRAMS_BY_UNIT.get(weightUnit) ?? 1);
-  if (
-    !isWithinRange(quantity.value, MAX_QUANTITY) ||
-    (weightMatch && !isWithinRange(grams, MAX_PORTION_GRAMS))
-  ) {
-    return { isValid: false, error: 'outOfRange' };
-  }
-  const portion = {
-    quantity: quantity.value,
-    label: singularizeMeasureLabel(label) || DEFAULT_PORTION.label,
-  };
-  const isWeightOnly = grams > 0 && measureText === '';
-  return { isValid: true, amount: isWeightOnly ? { grams } : { grams, portion } };
+  const measureText = text.replace(weightMatch[0], '').replace(SEPARATOR_PATTERN, '');
+  return measureText === ''
+    ? { isValid: true, amount: { grams } }
+    : parseMeasure(measureText, grams, locale);
 }

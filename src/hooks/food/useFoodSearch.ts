@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodSection } from '../../components/food/FoodSectionList';
@@ -10,14 +10,19 @@ import {
   selectAuthoredFoodSearch,
   selectUserFoodSearch,
 } from '../../store/foodLibrary/foodLibrarySelectors';
+import { selectStoredRecents } from '../../store/recents/recentsSlice';
 import { useAppSelector } from '../useAppStore';
 
 /** Returns the matches among the user's foods, then those in the catalog. */
 export function useFoodSearch(query: string, context: FoodContext): FoodSection[] {
   const { t } = useTranslation('logFood');
+  // With later history, a food that was just added would move to another section.
+  const [initialRecents] = useState(useAppSelector(selectStoredRecents));
   // Recent foods and favourites have cooked values, which a recipe ingredient must not default to.
-  const searchUserFoods = useAppSelector(
-    context === 'meal' ? selectUserFoodSearch : selectAuthoredFoodSearch,
+  const searchUserFoods = useAppSelector(state =>
+    context === 'meal'
+      ? selectUserFoodSearch(state, initialRecents)
+      : selectAuthoredFoodSearch(state),
   );
 
   return useMemo(() => {

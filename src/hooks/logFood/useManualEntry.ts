@@ -39,11 +39,14 @@ export function useManualEntry(
   const editedFood = useAppSelector(state => selectCustomFoodById(state, params.customFoodId));
   const { form, previewItems } = useManualFoodForm({ ...params, editedFood });
   const allergenCheck = useAllergenCheck(previewItems);
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, dirtyFields } = form.formState;
+  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
 
   async function saveValues({ barcode, shouldKeep, ...input }: ManualFoodValues): Promise<void> {
+    // The field shows a rounded weight, so an unedited amount keeps its stored value.
+    const { grams, portion } = editedFood && !dirtyFields.amount ? editedFood.item : input.amount;
     const item = {
-      ...buildManualItem(input),
+      ...buildManualItem({ ...input, amount: { grams, portion } }),
       illustration: matchFood(input.name, 'meal')?.food.illustration,
     };
     if (editedFood) {

@@ -7,10 +7,8 @@ import { Screen } from '../../components/common/Screen';
 import { SheetHeader } from '../../components/common/SheetHeader';
 import { FoodSearchField } from '../../components/food/FoodSearchField';
 import { MealSlotPicker } from '../../components/food/MealSlotPicker';
-import { FoodBrowser } from '../../components/logFood/FoodBrowser';
-import { FoodSearchResults } from '../../components/logFood/FoodSearchResults';
+import { LogFoodContent } from '../../components/logFood/LogFoodContent';
 import { OtherDateBadge } from '../../components/logFood/OtherDateBadge';
-import { TypedMealPreview } from '../../components/logFood/TypedMealPreview';
 import { SPACING } from '../../constants/layout';
 import { useMealSlot } from '../../hooks/food/useMealSlot';
 import { useMealSubmission } from '../../hooks/logFood/useMealSubmission';
@@ -52,22 +50,12 @@ export function LogFoodScreen(): ReactElement {
         )
       }
     >
-      {meal.query.trim() === '' || meal.error !== undefined ? (
-        <FoodBrowser target={target} />
-      ) : (
-        <FoodSearchResults
-          query={meal.isCaloriesOnly ? '' : meal.query}
-          target={target}
-          mealPreview={
-            hasMeal ? (
-              <TypedMealPreview meal={meal} date={date} allergenCheck={allergenCheck} />
-            ) : undefined
-          }
-        />
-      )}
+      <LogFoodContent meal={meal} target={target} allergenCheck={allergenCheck} />
       {discardDialog}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ dateBadge: { paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  dateBadge: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

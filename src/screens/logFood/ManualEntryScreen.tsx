@@ -35,14 +35,18 @@ export function ManualEntryScreen(): ReactElement {
         />
       }
       footer={
-        <Column fill gap="sm">
-          <AllergenBanner check={allergenCheck} />
+        // Both together would leave no room for the form above the keyboard of a small phone.
+        allergenCheck.isBlocking ? (
+          <Column fill>
+            <AllergenBanner check={allergenCheck} />
+          </Column>
+        ) : (
           <Button
+            fill
             label={isEditing ? t('common:actions.save') : t(`addTo.${slot}`)}
-            disabled={allergenCheck.isBlocking}
             onPress={submitForm}
           />
-        </Column>
+        )
       }
     >
       {!isEditing && <OtherDateBadge date={params.date} />}
@@ -58,6 +62,7 @@ export function ManualEntryScreen(): ReactElement {
       {!isEditing && <FastConflictNotice items={previewItems} date={params.date} />}
       <ManualNutrientFields form={form} />
       <ManualAllergenField form={form} />
+      {!allergenCheck.isBlocking && <AllergenBanner check={allergenCheck} />}
       {!isEditing && <ManualLogOptions form={form} slot={slot} onSlotChange={setSlot} />}
       {discardDialog}
     </ScrollScreen>

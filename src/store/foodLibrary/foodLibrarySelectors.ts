@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { RecentFood } from '../../domain/food/recentFoods';
 import {
   convertCustomFood,
   convertRecipe,
@@ -10,6 +11,7 @@ import {
 import { indexItemsByName } from '../../domain/logFood/mealParts';
 import { selectStoredRecents } from '../recents/recentsSlice';
 import { selectUserRecipes } from '../recipes/recipesSlice';
+import type { RootState } from '../rootReducer';
 
 import { selectCustomFoods, selectStoredFavourites } from './foodLibrarySlice';
 
@@ -53,13 +55,16 @@ export const selectAuthoredFoodSearch = createSelector([selectAuthoredFoods], fo
   createUserFoodSearch(foods),
 );
 
-/** Searches recent foods, favourites, custom foods and recipes. */
+/** Searches `recents`, favourites, custom foods and recipes. */
 export const selectUserFoodSearch = createSelector(
-  [selectRecents, selectFavourites, selectAuthoredFoods],
-  (recents, favourites, authoredFoods) =>
-    createUserFoodSearch(
-      recents.map(({ food }) => food),
-      favourites,
-      authoredFoods,
-    ),
+  [
+    (_state: RootState, recents: readonly RecentFood[]) => recents,
+    selectItemDefinitions,
+    selectFavourites,
+    selectAuthoredFoods,
+  ],
+  (recents, definitions, favourites, authoredFoods) => {
+    const recentFoods = recents.flatMap(({ food }) => refreshFood(food, definitions) ?? []);
+    return createUserFoodSearch(recentFoods, favourites, authoredFoods);
+  },
 );
