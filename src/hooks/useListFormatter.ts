@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 /** Returns a function that formats "a, b and c". Hermes has no Intl.ListFormat. */
 export function useListFormatter(): (values: readonly string[]) => string {
-  const { t } = useTranslation('allergens');
+  const { t } = useTranslation();
   return values =>
     values.length < 2
       ? values.join('')

@@ -1,15 +1,16 @@
 import { GRAIN_LOOK_ALIKES, PASTAS, SWEET_BAKED_GOODS, YEAST_BREADS } from './grainTerms';
-import { MEATLESS_QUALIFIERS } from './seafoodTerms';
+import { ANCHOVY_CONDIMENTS, MEATLESS_QUALIFIERS } from './seafoodTerms';
 import type { TermSet } from './termSet';
 
 const MEAT_SUBSTITUTES =
-  'bean|cauliflower|chickpea|falafel|halloumi|lentil|quinoa|quorn|seitan|soy|tempeh|tofu|veggie';
+  'bean|cauliflower|chickpea|falafel|halloumi|lentil|quinoa|quorn|seitan|soy|soya|tempeh|tofu|veggie';
 const MEAT_EXEMPTIONS = `meatless, meat free, no|without meat, ${MEATLESS_QUALIFIERS}`;
 const PORK_INGREDIENTS = 'pig, boar, lard, lardon, gammon, pancetta, prosciutto, guanciale, jamon';
 const PORK_PRODUCTS = `pork, ham, bacon, sausage, salami, pepperoni, chorizo, mortadella, bologna,
   bratwurst, liverwurst, kielbasa, andouille, frankfurter, wiener, hot|corn dog, hotdog, banger,
   chipolata, black pudding, carnitas, chicharron, porchetta, sparerib, spare|back rib, spam,
-  char siu, tonkatsu, carbonara, quiche lorraine, blt`;
+  char siu, tonkatsu, carbonara, quiche lorraine, blt, luncheon meat, chilli|chili dog,
+  supreme pizza`;
 
 export const PORK_TERMS: TermSet = {
   ingredients: PORK_INGREDIENTS,
@@ -22,8 +23,8 @@ export const PORK_TERMS: TermSet = {
 
 export const MEAT_TERMS: TermSet = {
   ingredients: `${PORK_INGREDIENTS}, veal, lamb, mutton, goat, venison, deer, elk, bison, rabbit,
-    goose, quail, pheasant, partridge, ostrich, poultry, cornish hen, liver, giblet, tripe, oxtail,
-    brisket, sirloin, ribeye, tallow, suet, gelatin, gelatine, bone broth|marrow`,
+    goose, quail, pheasant, partridge, ostrich, emu, poultry, cornish hen, liver, giblet, tripe,
+    oxtail, brisket, sirloin, ribeye, tallow, suet, gelatin, gelatine, bone broth|marrow`,
   products: `${PORK_PRODUCTS}, meat, beef, chicken, turkey, duck, steak, mince, burger, beefburger,
     hamburger, cheeseburger, cheesesteak, big mac, whopper, meatball, meatloaf, jerky, biltong,
     pastrami, pate, haggis, bolognese, ragu, carne, goulash, stroganoff, moussaka, pot roast,
@@ -35,8 +36,15 @@ export const MEAT_TERMS: TermSet = {
     fish|salmon|tuna|swordfish|cod|halibut burger|steak|pate|meat, crab|lobster|clam|coconut meat,
     burger|hamburger bun|roll|relish|sauce, hot dog bun|roll|relish, steak|duck sauce|fries,
     poultry|steak seasoning, goat cheese|milk|yogurt|yoghurt|butter, chicken|duck|goose|quail egg,
-    lamb lettuce, beef tomato, mince pie`,
+    lamb lettuce, beef tomato, mince pie, cod liver`,
   exemptions: MEAT_EXEMPTIONS,
+};
+
+/** Brands vary, so these only may contain the allergen, but a diet without fish avoids them. */
+export const FISH_CONDIMENT_TERMS: TermSet = {
+  ingredients: 'garum',
+  products: ANCHOVY_CONDIMENTS,
+  exemptions: MEATLESS_QUALIFIERS,
 };
 
 export const HONEY_TERMS: TermSet = {
@@ -53,11 +61,14 @@ export const ADDED_SUGAR_TERMS: TermSet = {
     marzipan, meringue, lollipop, gummy, jam, jelly, marmalade, nutella, frosting, icing, dessert,
     ice cream, gelato, sorbet, sherbet, sundae, custard, pudding, mousse, trifle, flapjack,
     apple|cherry|pecan|pumpkin|lime pie, milkshake, cola, coke, soda, lemonade, ginger ale|beer,
-    soft|energy|sports drink, root beer, sweet tea, ketchup, barbecue|bbq sauce, teriyaki, hoisin`,
+    soft|energy|sports drink, root beer, sweet tea, ketchup, barbecue|bbq sauce, teriyaki, hoisin,
+    boiled sweets, ice lolly, popsicle, fruit punch|snack, tonic water, dr pepper, skittles,
+    snickers, kit kat, twix, mars bar, m and m, coffeecake`,
   lookAlikes: `sugar snap|pea|apple, baking|club soda, bicarbonate of soda, soda water|bread,
     rice|corn|oat|fish|crab|salmon|potato cake, english|egg muffin, black|yorkshire|chia pudding,
-    custard apple, danish blue`,
-  exemptions: 'sugar free, sugarless, unsweetened, no|without sugar, no added sugar, diet, zero',
+    custard apple, danish blue, cake flour`,
+  exemptions: `sugar free, sugarless, unsweetened, no|without sugar, no added sugar, diet, zero,
+    zero sugar`,
 };
 
 export const REFINED_GRAIN_TERMS: TermSet = {
@@ -66,7 +77,7 @@ export const REFINED_GRAIN_TERMS: TermSet = {
     sushi, paella, biryani, grits, cornflakes, corn flakes, panko, breaded, battered, pastry, pie,
     biscuit, cracker, pancake, waffle, crepe, dumpling, tortilla, wrap, burrito, quesadilla`,
   lookAlikes: `${GRAIN_LOOK_ALIKES}, brown|wild|black|red rice, brown basmati|jasmine rice,
-    cauliflower rice, rice vinegar|wine|milk|bran`,
+    cauliflower rice, rice vinegar|wine|milk|bran, rice ; brown|wild, oat flour`,
   exemptions: 'whole wheat|grain|meal, wholewheat, wholegrain, wholemeal, sprouted, flourless',
 };
 

@@ -2,15 +2,16 @@ import type { TermSet } from './termSet';
 
 const NUT_LOOK_ALIKES = `tiger|kola|cola|corn|soy|soya|grape|dough|coco|ginger nut,
   butter nut squash, nut meg`;
+const OTHER_LECITHIN_SOURCES = 'sunflower|rapeseed|canola|egg';
 const NUT_EXEMPTIONS = 'nut free, no|without nuts, free from|of nuts';
 
 export const PEANUT_TERMS: TermSet = {
-  ingredients: `peanut, peanutbutter, groundnut, monkey|beer nut, goober, arachis, arachide,
+  ingredients: `peanut, groundnut, monkey|beer nut, goober, arachis, arachide,
     arachidi, cacahuete, cacahuate, erdnuss, erdnusse, pinda`,
   products: `satay, sate, pb, pbj, kung pao|po, pad thai, gado gado, kare kare, massaman, maafe,
     bamba, snickers, reeses, nutter butter`,
   possibleProducts: `nut, trail|bombay mix, granola, muesli, brittle, nougat, mole, suya,
-    protein|energy|cereal|candy bar, dan dan`,
+    protein|energy|cereal|candy bar, dan dan, not nut|peanut free`,
   lookAlikes: `${NUT_LOOK_ALIKES},
     tree|pine|brazil|cashew|macadamia|pecan|pistachio|hazel|hickory|pili|shea nut`,
   exemptions: `peanut free, no|without peanuts, free from|of peanuts, ${NUT_EXEMPTIONS}`,
@@ -19,35 +20,42 @@ export const PEANUT_TERMS: TermSet = {
 export const TREE_NUT_TERMS: TermSet = {
   ingredients: `nut, tree|pine|brazil nut, treenut, almond, almondmilk, cashew, cashewmilk,
     cashewnut, chestnut, filbert, hazelnut, cobnut, macadamia, pecan, pistachio, walnut, beechnut,
-    pine seed|kernel, pinenut, pignoli, pinon, amande, noisette, noix, cajou, pistache, fruits a coque, almendra,
-    avellana, nuez, nueces, mandorle, nocciole, mandel, mandeln, haselnuss, haselnusse`,
+    pine seed|kernel, pinenut, pignoli, pinon, amande, noisette, noix, cajou, pistache,
+    fruits a coque, almendra, avellana, nuez, nueces, mandorle, nocciole, mandel, mandeln,
+    haselnuss, haselnusse`,
   products: `marzipan, frangipane, praline, gianduja, nutella, nougat, turron, baklava, amaretti,
     macaron, bakewell, pesto, romesco, dukkah, muhammara, waldorf, orgeat`,
   possibleProducts: `nutty, granola, muesli, trail mix, protein|energy|cereal|candy bar, brownie,
     biscotti, macaroon, amaretto, fruitcake, fruit|carrot|christmas cake, banana bread, stollen,
-    brittle, korma, pasanda, butter chicken, tikka masala, mole, mortadella, vegan cheese`,
+    brittle, korma, pasanda, butter chicken, tikka masala, mole, mortadella, vegan cheese,
+    not nut free, not tree nut free`,
   lookAlikes: `${NUT_LOOK_ALIKES}, monkey|shea nut, water chestnut, chestnut mushroom`,
   exemptions: `tree nut free, ${NUT_EXEMPTIONS}`,
 };
 
 export const SESAME_TERMS: TermSet = {
-  ingredients: `sesame, sesamum, sesam, sesamo, sesameseed, ajonjoli, benne, gingelly, tahini,
+  ingredients: `sesame, sesamum, sesam, sesamo, ajonjoli, benne, gingelly, tahini,
     tahina, tehina, gomasio, gomashio`,
   products: `hummus, houmous, hummous, humous, halva, halvah, baba ganoush|ghanoush|ghanouj,
-    moutabal, zaatar, zatar, dukkah, furikake, shichimi, simit, everything bagel`,
+    moutabal, zaatar, zatar, dukkah, furikake, shichimi, simit, everything bagel, big mac, whopper`,
   possibleProducts: `falafel, shawarma, sushi, california roll, poke, bibimbap, bulgogi, japchae,
     teriyaki, hoisin, stir fry, gyoza, prawn toast, seaweed salad, bagel, breadstick,
-    burger|hamburger bun, seeded|multigrain bread|roll|bun|cracker`,
+    burger|hamburger bun, seeded|multigrain bread|roll|bun|cracker, hamburger, cheeseburger, ramen,
+    not sesame free`,
   exemptions: 'sesame free, no|without sesame, free from|of sesame',
 };
 
 export const SOY_TERMS: TermSet = {
   ingredients: `soy, soya, soja, soia, soybean, soyabean, soymilk, soynut, sojalecithin, edamame,
     tofu, bean curd, tempeh, natto, okara, yuba, kinako, tvp, textured vegetable protein`,
-  products: `miso, tamari, shoyu, teriyaki, hoisin, ponzu, gochujang, doenjang, doubanjiang,
-    kecap, black bean sauce, liquid aminos, yakitori, sukiyaki, bulgogi, chow|lo mein, kung pao`,
+  products: `miso, tamari, shoyu, teriyaki, hoisin, ponzu, gochujang, doenjang, doubanjiang, kecap,
+    black bean sauce, liquid aminos, yakitori, sukiyaki, bulgogi, chow|lo mein, kung pao`,
   possibleProducts: `hydrolysed|hydrolyzed vegetable|plant protein, stir fry, fried rice, ramen,
     sushi, poke, gyoza, potsticker, spring|egg roll, pad thai, satay, oyster sauce, margarine,
-    veggie|vegan|vegetarian burger|sausage|mince, meatless, protein bar, marinade`,
+    veggie|vegan|vegetarian burger|sausage|mince, meatless, protein bar, marinade, lecithin,
+    meat free, general tso, orange|sesame chicken, sweet and sour, hot and sour soup, bibimbap,
+    dumpling, wonton, peanut sauce, not soy|soya free`,
+  lookAlikes: `${OTHER_LECITHIN_SOURCES} lecithin, lecithin (|from|of ${OTHER_LECITHIN_SOURCES},
+    hydrolysed|hydrolyzed vegetable|plant protein ( wheat|maize|corn )`,
   exemptions: 'soy|soya free, no|without soy|soya, free from|of soy|soya',
 };

@@ -31,6 +31,7 @@ export const OTHER_ALLERGENS: readonly OtherAllergen[] = [
     ingredients: 'blackberry, blueberry, cranberry, elderberry, gooseberry, raspberry, strawberry',
   },
   { names: ['buckwheat'], ingredients: 'soba, kasha' },
+  { names: ['caffeine'], ...CAFFEINE_TERMS },
   { names: ['celery'], ingredients: 'celeriac', possibleProducts: 'stock, broth, bouillon' },
   { names: ['chickpea', 'garbanzo'], ingredients: 'chick pea, gram flour, hummus, falafel' },
   { names: ['chocolate', 'cocoa'], ingredients: 'cacao, brownie, mocha, nutella, ganache' },

@@ -1,6 +1,7 @@
 import type { TermSet } from './termSet';
 
 export const MEATLESS_QUALIFIERS = 'vegan, vegetarian, plant based';
+export const ANCHOVY_CONDIMENTS = 'worcestershire, worcester sauce, caesar dressing';
 
 export const FISH_TERMS: TermSet = {
   ingredients: `anchovy, albacore, barramundi, basa, bass, seabass, bluefish, bonito, bream,
@@ -11,14 +12,14 @@ export const FISH_TERMS: TermSet = {
     rockfish, roughy, sablefish, saithe, saltfish, sardine, seatrout, shad, shark, skate, skipjack,
     smelt, snapper, sole, sprat, sturgeon, swai, swordfish, tilapia, tilefish, trout, turbot,
     unagi, wahoo, walleye, whitebait, whitefish, whiting, yellowfin, yellowtail, roe, isinglass,
-    katsuobushi, poisson, pescado, pesce, fisch, thon, atun, tonno, saumon, lachs, anchois`,
+    garum, katsuobushi, poisson, pescado, pesce, fisch, thon, atun, tonno, saumon, lachs, anchois`,
   products: `fish, salmon, tuna, caviar, lox, gravlax, fishcake, surimi, imitation crab,
     crab stick, sashimi, ceviche, kedgeree, bouillabaisse, taramasalata, nicoise, puttanesca,
-    dashi, nam pla, nuoc mam|cham, worcestershire, worcester sauce, caesar dressing`,
+    dashi, nam pla, nuoc mam|cham`,
   possibleProducts: `seafood, sushi, nigiri, california roll, poke, caesar, paella, chowder,
     cioppino, tapenade, kimchi, pad thai, thai curry, green|red curry, tom yum, laksa, pho,
-    miso soup, ponzu, furikake`,
-  lookAlikes: 'shell|cray|craw|cuttle|swedish fish',
+    miso soup, ponzu, furikake, ${ANCHOVY_CONDIMENTS}`,
+  lookAlikes: `shell|cray|craw|cuttle|swedish fish, not vegan|vegetarian`,
   exemptions: `fish free, fishless, no|without fish, ${MEATLESS_QUALIFIERS}`,
 };
 
@@ -33,6 +34,7 @@ export const SHELLFISH_TERMS: TermSet = {
   possibleProducts: `paella, bisque, chowder, gumbo, jambalaya, ceviche, sushi, california roll,
     surimi, fish sauce, kimchi, pad thai, thai curry, green|red curry, tom yum, laksa, sambal,
     dim sum, wonton`,
-  lookAlikes: 'oyster mushroom|cracker|plant|blade, crab apple, scallop squash, lobster mushroom',
+  lookAlikes: `oyster mushroom|cracker|plant|blade, crab apple, scallop squash, lobster mushroom,
+    not vegan|vegetarian`,
   exemptions: `shellfish free, no|without shellfish, ${MEATLESS_QUALIFIERS}`,
 };

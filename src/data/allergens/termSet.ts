@@ -1,7 +1,7 @@
 /**
  * The terms that indicate one allergen or food category. Each field is a comma-separated list of
  * phrases, in which `|` separates the alternatives for one word: `oat|soy milk` is two phrases.
- * Case, diacritics and plural endings are ignored.
+ * Case, diacritics and plural endings are ignored. The word `;` matches a comma in the text.
  */
 export interface TermSet {
   /** The substance and its derivatives. An exemption does not cancel them. */

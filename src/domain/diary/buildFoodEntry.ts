@@ -1,5 +1,5 @@
 import { detectItemAllergens } from '../allergens/detectAllergens';
-import { sumItemNutrients, type FoodItem } from '../food/foodItem';
+import { joinItemNames, sumItemNutrients, type FoodItem } from '../food/foodItem';
 
 import type { FoodEntry } from './foodEntry';
 
@@ -22,7 +22,7 @@ export function buildFoodEntry(id: string, draft: FoodEntryDraft): FoodEntry {
     ...draft,
     ...deriveFields(draft.items),
     id,
-    name: draft.name ?? draft.items.map(item => item.name).join(', '),
+    name: draft.name ?? joinItemNames(draft.items),
     confidence: draft.confidence ?? (draft.source === 'barcode' ? 1 : 0),
     analysisVersions: draft.analysisVersions ?? [],
     status: draft.status ?? 'saved',

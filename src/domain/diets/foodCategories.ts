@@ -2,6 +2,7 @@ import {
   ADDED_SUGAR_TERMS,
   ALCOHOL_TERMS,
   CAFFEINE_TERMS,
+  FISH_CONDIMENT_TERMS,
   FRIED_TERMS,
   HONEY_TERMS,
   LEAVENED_BREAD_TERMS,
@@ -26,6 +27,7 @@ const CATEGORY_BY_ALLERGEN: Partial<Record<AllergenId, FoodCategory>> = {
 const matchCategoryTerms = createTermMatcher({
   meat: MEAT_TERMS,
   pork: PORK_TERMS,
+  fish: FISH_CONDIMENT_TERMS,
   honey: HONEY_TERMS,
   added_sugar: ADDED_SUGAR_TERMS,
   refined_grain: REFINED_GRAIN_TERMS,

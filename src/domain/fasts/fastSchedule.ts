@@ -1,19 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { isFriday } from 'date-fns/isFriday';
 import { isSunday } from 'date-fns/isSunday';
 
-import {
-  addLocalDays,
-  countDaysBetween,
-  listDates,
-  parseLocalDate,
-  toLocalDate,
-  type LocalDate,
-} from '../common/dates';
+import { addLocalDays, parseLocalDate, toLocalDate, type LocalDate } from '../common/dates';
 
 import type { Fast, FastingHours } from './fast';
-
-export type FastStatus = 'scheduled' | 'active' | 'completed';
 
 /** Epoch milliseconds; `endMs` is exclusive. */
 export interface TimeRange {
@@ -21,18 +13,22 @@ export interface TimeRange {
   endMs: number;
 }
 
-function isPlannedDate(fast: Fast, date: LocalDate): boolean {
-  if (date < fast.startDate || date > fast.endDate) {
-    return false;
-  }
-  const day = parseLocalDate(date);
+function isObservedWeekday(fast: Fast, day: Date): boolean {
   return fast.kind === 'meatless_fridays' ? isFriday(day) : !(fast.skipsSundays && isSunday(day));
+}
+
+function isPlannedDate(fast: Fast, date: LocalDate): boolean {
+  return (
+    date >= fast.startDate && date <= fast.endDate && isObservedWeekday(fast, parseLocalDate(date))
+  );
 }
 
 /** Returns the days that `fast` was planned for, including those after an early end. */
 export function listPlannedDates(fast: Fast): LocalDate[] {
-  const dayCount = countDaysBetween(fast.startDate, fast.endDate) + 1;
-  return listDates(fast.startDate, dayCount).filter(date => isPlannedDate(fast, date));
+  const interval = { start: parseLocalDate(fast.startDate), end: parseLocalDate(fast.endDate) };
+  return eachDayOfInterval(interval)
+    .filter(day => isObservedWeekday(fast, day))
+    .map(toLocalDate);
 }
 
 /** Returns whether the rules of `fast` apply on `date`. They end on the day of an early end. */
@@ -60,12 +56,8 @@ export function getFastRange({ startDate, endDate, hours, endedAt }: Fast): Time
   };
 }
 
-export function getFastStatus(fast: Fast, nowMs: number): FastStatus {
-  const { startMs, endMs } = getFastRange(fast);
-  if (fast.endedAt !== undefined || nowMs >= endMs) {
-    return 'completed';
-  }
-  return nowMs < startMs ? 'scheduled' : 'active';
+export function isFastCompleted(fast: Fast, nowMs: number): boolean {
+  return fast.endedAt !== undefined || nowMs >= getFastRange(fast).endMs;
 }
 
 /** Returns the fasting hours of a timed fast that contain `instantMs`. They can cross midnight. */

@@ -9,6 +9,7 @@ import {
   getQualifiedClauseIndex,
   hasSubIngredients,
   isNegated,
+  startsFreeCompound,
   type TextContext,
 } from './textContext';
 import { tokenizeText } from './tokenize';
@@ -70,7 +71,8 @@ function resolveLevel(
   context: TextContext,
   hasItemisedPrecaution: boolean,
 ): AllergenLevel | undefined {
-  const matches = removeNestedMatches(allMatches).filter(match => !isNegated(match, context));
+  const validMatches = allMatches.filter(({ end }) => !startsFreeCompound(end - 1, context));
+  const matches = removeNestedMatches(validMatches).filter(match => !isNegated(match, context));
   const exemptClauseIndexes = new Set(
     matches
       .filter(match => match.value.kind === 'exemptions')
@@ -87,7 +89,8 @@ function resolveLevel(
     if (kind !== 'possibleProducts' || isExempt) {
       return undefined;
     }
-    const isSpecified = isPrecaution ? hasItemisedPrecaution : hasSubIngredients(match, context);
+    const isSpecified =
+      (isPrecaution && hasItemisedPrecaution) || hasSubIngredients(match, context);
     return isSpecified ? undefined : 'may_contain';
   }
 

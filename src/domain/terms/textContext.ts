@@ -4,6 +4,7 @@ import { buildPhraseIndex, findPhrases, type PhraseMatch, type TokenRange } from
 import {
   CLAUSE_SEPARATOR,
   CLOSING_BRACKET,
+  COLON,
   isSeparator,
   OPENING_BRACKET,
   SENTENCE_SEPARATOR,
@@ -15,7 +16,7 @@ const getCueIndex = createLazyGetter(() =>
   buildPhraseIndex<Cue>([
     {
       value: 'negation',
-      phrases: `no, non, without, sans, zero, no|without added|any, free from|of, hold the,
+      phrases: `no, non, without, sans, no|without added|any, free from|of, hold the,
         not|doesnt contain, not|doesnt contain any`,
     },
     {
@@ -30,7 +31,11 @@ const getCueIndex = createLazyGetter(() =>
 const CONJUNCTIONS = new Set(['and', 'with', 'on', 'in', 'or', 'over', 'then']);
 /** After these words, "free" does not negate the word before it: "eggs free range". */
 const WORDS_BOUND_TO_FREE = new Set(['range', 'run', 'flowing', 'from', 'of']);
-const MIN_SUB_INGREDIENT_COUNT = 3;
+const MIN_SUB_INGREDIENT_COUNT = 2;
+/** A bracket without one of these words holds a remark, such as "(rolled, whole)". */
+const COMMON_INGREDIENTS = new Set(
+  'sugar syrup water salt oil fat flour starch cocoa almond cashew hazelnut walnut'.split(' '),
+);
 /** Bounds the search for the end of a bracket, so that unbalanced text takes linear time. */
 const MAX_BRACKET_TOKEN_COUNT = 40;
 /** A text with fewer clause separators is a food name, whose brackets can hold any remark. */
@@ -98,6 +103,11 @@ export function buildTextContext(tokens: readonly string[]): TextContext {
   };
 }
 
+/** Returns whether the token at `index` starts a compound such as "free range" or "free from". */
+export function startsFreeCompound(index: number, { tokens }: TextContext): boolean {
+  return tokens[index] === 'free' && WORDS_BOUND_TO_FREE.has(tokens[index + 1] ?? '');
+}
+
 /**
  * Returns whether the term is negated, as in "no nuts" or "egg-free". A negation covers only the
  * adjacent term, because "no nuts, milk" and "eggs and gluten-free toast" name a present food.
@@ -106,7 +116,7 @@ export function isNegated({ start, end }: TokenRange, context: TextContext): boo
   const { tokens, negatedIndexes } = context;
   return (
     negatedIndexes.has(start) ||
-    (tokens[end] === 'free' && !WORDS_BOUND_TO_FREE.has(tokens[end + 1] ?? '')) ||
+    (tokens[end] === 'free' && !startsFreeCompound(end, context)) ||
     (tokens[start - 1] === 'or' && negatedIndexes.has(start - 2))
   );
 }
@@ -125,13 +135,17 @@ export function getQualifiedClauseIndex({ start, end }: TokenRange, context: Tex
   return (clauseIndexes[start] ?? 0) - Number(isStandalone);
 }
 
-/** Returns whether a label lists the term's own ingredients: "pastry (56%) [flour, oil, salt]". */
+/** Returns whether a label lists the term's own ingredients, in brackets or after a colon. */
 export function hasSubIngredients({ end }: TokenRange, context: TextContext): boolean {
   if (!context.isIngredientList) {
     return false;
   }
+  if (context.tokens[end] === COLON || context.tokens[end] === 'contain') {
+    return true;
+  }
   let bracketDepth = 0;
   let ingredientCount = 1;
+  let hasCommonIngredient = false;
   for (const token of context.tokens.slice(end, end + MAX_BRACKET_TOKEN_COUNT)) {
     bracketDepth += getBracketDepthChange(token);
     const isPunctuation = token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR;
@@ -139,6 +153,7 @@ export function hasSubIngredients({ end }: TokenRange, context: TextContext): bo
       break;
     }
     ingredientCount += Number(isPunctuation);
+    hasCommonIngredient ||= bracketDepth > 0 && COMMON_INGREDIENTS.has(token);
   }
-  return ingredientCount >= MIN_SUB_INGREDIENT_COUNT;
+  return hasCommonIngredient && ingredientCount >= MIN_SUB_INGREDIENT_COUNT;
 }

@@ -1,10 +1,12 @@
 export const CLAUSE_SEPARATOR = ',';
 export const SENTENCE_SEPARATOR = '.';
+export const COLON = ':';
 export const OPENING_BRACKET = '(';
 export const CLOSING_BRACKET = ')';
 
 const SEPARATOR_BY_CHARACTER = new Map([
-  ...[...',;:/\n\r'].map(character => [character, CLAUSE_SEPARATOR] as const),
+  [COLON, COLON] as const,
+  ...[...',;/\n\r'].map(character => [character, CLAUSE_SEPARATOR] as const),
   ...[...'.!?'].map(character => [character, SENTENCE_SEPARATOR] as const),
   ...[...'([{'].map(character => [character, OPENING_BRACKET] as const),
   ...[...')]}'].map(character => [character, CLOSING_BRACKET] as const),
@@ -14,6 +16,13 @@ const SEPARATOR_BY_CHARACTER = new Map([
 const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’`\u00ad\u200b\ufeff]/g;
 /** A dash between spaces, a bullet, or a symbol that joins two foods. */
 const LIST_SYMBOL_PATTERN = /\s[-–—]\s|[•·|+]/g;
+/** The first of two words that a label joins without a space: "wholemilk", "wheatstarch". */
+const JOINED_WORD_PATTERN = new RegExp(
+  '(?:whole|skim|skimmed|nonfat|dried)(?=milk|egg)|' +
+    '(?:almond|barley|cashew|egg|fish|milk|peanut|sesame|soya?|wheat|whey)' +
+    '(?=butter|chocolate|flour|lecithin|malt|oil|paste|powder|protein|sauce|seed|starch|yolk)',
+  'g',
+);
 /** An E number, a decimal number, a word of any alphabet, or one separator. */
 const TOKEN_PATTERN =
   /e\d{3,4}|\d+(?:[.,]\d+)?|[a-z\u00df-\u1fff\u3040-\ud7ff]+|[,;:/\n\r.!?()[\]{}]/g;
@@ -33,7 +42,7 @@ function stemWord(word: string): string {
     .replace(/ie?$/, 'y');
 }
 
-/** Splits `text` into lower-case word stems and the four separator tokens. */
+/** Splits `text` into lower-case word stems and separator tokens. */
 export function tokenizeText(text: string): string[] {
   const tokens = text
     .normalize('NFKD')
@@ -42,6 +51,7 @@ export function tokenizeText(text: string): string[] {
     .replace(LIST_SYMBOL_PATTERN, CLAUSE_SEPARATOR)
     .replace(/&/g, ' and ')
     .replace(/œ/g, 'oe')
+    .replace(JOINED_WORD_PATTERN, '$& ')
     .match(TOKEN_PATTERN);
   return (tokens ?? []).map(token => SEPARATOR_BY_CHARACTER.get(token) ?? stemWord(token));
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isAllergenId, type AllergenLevel } from '../../domain/allergens/allergen';
 import type { AllergenWarning } from '../../domain/allergens/allergenWarnings';
 import { groupBy } from '../../domain/common/arrays';
+import { capitalizeText } from '../../domain/common/text';
 import { useListFormatter } from '../useListFormatter';
 
 interface AllergenText {
@@ -12,10 +13,6 @@ interface AllergenText {
   details: string;
   /** "Peanut · May contain milk" */
   label: string;
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function useAllergenText(warnings: readonly AllergenWarning[]): AllergenText {

@@ -1,0 +1,54 @@
+import { buildItem } from '../../../dev/sampleData/builders';
+
+import { getDietExclusions } from './dietRules';
+import { detectFoodCategories } from './foodCategories';
+
+test.each([
+  ['Bacon', ['meat', 'pork']],
+  ['Turkey bacon', ['meat']],
+  ['Chicken stock', ['meat']],
+  ['Tuna steak', ['fish']],
+  ['Crab meat', ['shellfish']],
+  ['Goat’s cheese', ['dairy']],
+  ['Duck egg', ['egg']],
+  ['Worcestershire sauce', ['fish']],
+  ['Honey', ['honey']],
+  ['White bread', ['refined_grain', 'leavened_bread']],
+  ['Bread, whole-wheat', ['leavened_bread']],
+  ['French fries', ['fried']],
+  ['Cola', ['added_sugar', 'caffeine']],
+  ['Red wine', ['alcohol']],
+])('%s has the categories %j', (name, expected) => {
+  expect(detectFoodCategories(buildItem({ name }))).toEqual(expected);
+});
+
+test.each([
+  'Black bean burger',
+  'Vegan sausage',
+  'Kidney beans',
+  'Honeydew melon',
+  'Brown rice',
+  'Rice, brown, cooked',
+  'Whole wheat pasta',
+  'Sugar snap peas',
+  'Vegetable stir-fry',
+  'Herbal tea',
+  'Red wine vinegar',
+  'Oats. May contain milk',
+])('%s has no category', name => {
+  expect(detectFoodCategories(buildItem({ name }))).toEqual([]);
+});
+
+test('detects a category in the ingredient list', () => {
+  const item = buildItem({ name: 'Pea soup', ingredientsText: 'peas, onion, beef stock' });
+
+  expect(detectFoodCategories(item)).toEqual(['meat']);
+});
+
+test('merges the exclusions of several preferences', () => {
+  expect(getDietExclusions(['pescatarian', 'vegetarian', 'high_protein'])).toEqual([
+    'meat',
+    'fish',
+    'shellfish',
+  ]);
+});
