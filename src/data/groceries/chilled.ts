@@ -146,6 +146,7 @@ export const CHILLED_GROCERIES = {
   greekYogurt: {
     name: 'plain Greek yogurt',
     foodId: '01256',
+    equivalentFoodIds: ['01287'],
     aisle: 'dairy_eggs',
     measure: { ...BY_WEIGHT, gramsPerCup: 245 },
     pack: { unit: 'tub', grams: 454 },
@@ -159,6 +160,24 @@ export const CHILLED_GROCERIES = {
     pack: { unit: 'carton', grams: 1952, volumeMl: 1893 },
     // $4.229 a gallon, which weighs 8.6 lb.
     usdPerKg: convertBlsPrice(0.492),
+  },
+  lowFatMilk: {
+    name: 'low-fat milk',
+    foodId: '01082',
+    equivalentFoodIds: ['01079'],
+    aisle: 'dairy_eggs',
+    measure: { unit: 'ml', grams: 1.03 },
+    pack: { unit: 'carton', grams: 1952, volumeMl: 1893 },
+    usdPerKg: convertPlatePrice(0.092085),
+  },
+  parmesan: {
+    name: 'parmesan cheese',
+    foodId: '01032',
+    equivalentFoodIds: ['01033'],
+    aisle: 'dairy_eggs',
+    measure: { ...BY_WEIGHT, gramsPerCup: 100 },
+    pack: { unit: 'pack', grams: 142 },
+    usdPerKg: convertPlatePrice(1.91342),
   },
   mozzarella: {
     name: 'mozzarella cheese',
@@ -177,10 +196,20 @@ export const CHILLED_GROCERIES = {
     pack: { unit: 'carton', grams: 975, volumeMl: 946 },
     usdPerKg: convertPlatePrice(0.169213),
   },
+  tempeh: {
+    name: 'tempeh',
+    foodId: '16114',
+    family: 'soy',
+    aisle: 'dairy_eggs',
+    measure: BY_WEIGHT,
+    pack: { unit: 'pack', grams: 227 },
+    usdPerKg: 15,
+  },
   tofu: {
     name: 'extra-firm tofu',
     foodId: '16159',
     equivalentFoodIds: ['16126', '16426'],
+    family: 'soy',
     aisle: 'dairy_eggs',
     measure: BY_WEIGHT,
     pack: { unit: 'pack', grams: 397 },
@@ -243,6 +272,7 @@ export const CHILLED_GROCERIES = {
   edamame: {
     name: 'frozen shelled edamame',
     foodId: '11212',
+    family: 'soy',
     aisle: 'frozen',
     measure: { ...BY_WEIGHT, gramsPerCup: 155 },
     pack: { unit: 'bag', grams: 340 },

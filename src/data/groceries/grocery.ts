@@ -41,10 +41,10 @@ export interface Grocery {
   name: string;
   /** The SR28 NDB number that supplies nutrients, allergens and food categories. */
   foodId: string;
-  /** Other NDB numbers for which a shopper buys this grocery. */
+  /** Other catalog foods for which a shopper buys this grocery. */
   equivalentFoodIds?: readonly string[];
   /** Groceries of one family count as the same food for the variety of a week. */
-  family?: 'beans' | 'chicken' | 'lentils' | 'pasta' | 'pork' | 'rice';
+  family?: 'beans' | 'chicken' | 'lentils' | 'pasta' | 'pork' | 'rice' | 'soy';
   aisle: Aisle;
   measure: CookMeasure;
   pack: Pack;

@@ -66,6 +66,7 @@ export const PACKAGED_GROCERIES = {
     name: 'canned chickpeas',
     foodId: '16359',
     equivalentFoodIds: ['16358', '16058'],
+    family: 'beans',
     aisle: 'canned',
     measure: { unit: 'can', grams: 255 },
     pack: { unit: 'can', grams: 425, edibleGrams: 255 },

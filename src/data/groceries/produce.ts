@@ -290,6 +290,7 @@ export const PRODUCE_GROCERIES = {
   spinach: {
     name: 'fresh spinach',
     foodId: '11457',
+    equivalentFoodIds: ['baby-spinach'],
     aisle: 'produce',
     measure: BY_WEIGHT,
     pack: { unit: 'bag', grams: 227 },

@@ -54,7 +54,7 @@ export const STAPLE_GROCERIES = {
     equivalentFoodIds: ['20038'],
     aisle: 'dry_goods',
     measure: { ...BY_WEIGHT, gramsPerCup: 81 },
-    pack: { unit: 'tub', grams: 510 },
+    pack: { unit: 'tub', grams: 454 },
     usdPerKg: convertPlatePrice(0.433131),
     isStaple: true,
   },
@@ -371,7 +371,7 @@ export const STAPLE_GROCERIES = {
   oil: {
     name: 'canola oil',
     foodId: '04582',
-    equivalentFoodIds: ['04044'],
+    equivalentFoodIds: ['04044', 'rapeseed-oil'],
     aisle: 'oils_spices',
     measure: { unit: 'tbsp', grams: 14 },
     pack: { unit: 'bottle', grams: 650, volumeMl: 710 },
@@ -408,6 +408,7 @@ export const STAPLE_GROCERIES = {
   salt: {
     name: 'salt',
     foodId: '02047',
+    equivalentFoodIds: ['salt-and-pepper'],
     aisle: 'oils_spices',
     measure: { unit: 'tsp', grams: 6 },
     pack: { unit: 'tub', grams: 737 },
@@ -462,7 +463,7 @@ export const STAPLE_GROCERIES = {
   water: {
     name: 'water',
     foodId: '14411',
-    equivalentFoodIds: ['14429', '14555'],
+    equivalentFoodIds: ['14429', '14555', 'ice'],
     aisle: 'other',
     measure: { unit: 'ml', grams: 1 },
     pack: { unit: 'loose', grams: 1000 },

@@ -590,4 +590,26 @@ export const BREAKFASTS: RecipeDefinition[] = [
       'Drain the vegetables, add them with the salt and toss over a high heat for 3 minutes.',
     ],
   },
+  {
+    id: 'smoky-tofu-black-beans-spinach',
+    title: 'Smoky tofu with black beans and spinach',
+    illustration: 'beans',
+    slots: ['breakfast'],
+    servings: 2,
+    totalMinutes: 12,
+    ingredients: {
+      tofu: 395,
+      blackBeans: 1,
+      frozenSpinach: 170,
+      tomato: 1,
+      oil: 0.5,
+      paprika: 2,
+      salt: 0.125,
+    },
+    steps: [
+      'Crumble the drained tofu into the hot oil with the paprika and salt and cook for 5 minutes.',
+      'Add the spinach and drained beans and cook for 4 minutes until hot.',
+      'Top with the chopped tomato.',
+    ],
+  },
 ];

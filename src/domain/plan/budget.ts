@@ -24,7 +24,7 @@ export interface BudgetSummary {
 }
 
 /** Returns the share of the weekly budget for the dates that can be planned or have a meal. */
-export function calculatePeriodBudget({ dates, meals, budgetPerWeek }: PlanPeriod): number {
+function calculatePeriodBudget({ dates, meals, budgetPerWeek }: PlanPeriod): number {
   const dayCount = new Set([...dates, ...meals.map(meal => meal.date)]).size;
   return Math.round((budgetPerWeek * dayCount) / DAYS_PER_WEEK);
 }

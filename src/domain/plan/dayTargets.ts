@@ -6,7 +6,7 @@ import type { PlanContext } from './planContext';
 import type { PlannedMeal } from './plannedMeal';
 import type { PlanNutrients } from './planRecipe';
 
-export const KCAL_TOLERANCE_RATIO = 0.05;
+const KCAL_TOLERANCE_RATIO = 0.05;
 export const SLOT_ENERGY_SHARES: Record<MealSlot, number> = {
   breakfast: 0.24,
   lunch: 0.31,

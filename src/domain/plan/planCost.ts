@@ -1,13 +1,12 @@
 import { countHouseholdServings } from '../household/portions';
 import { Basket } from '../shopping/Basket';
-import type { PriceList } from '../shopping/prices';
 
 import type { CostContext } from './planContext';
 import type { PlannedMeal } from './plannedMeal';
 import type { PlanRecipe } from './planRecipe';
 
 /** The amount of a recipe that the whole household eats at one meal. */
-export interface Batch {
+interface Batch {
   planRecipe: PlanRecipe;
   servingCount: number;
 }
@@ -25,9 +24,9 @@ export function listBatches(
   });
 }
 
-export function buildBasket(batches: readonly Batch[], prices: PriceList): Basket {
-  const basket = new Basket(prices);
-  for (const { planRecipe, servingCount } of batches) {
+export function buildBasket(meals: readonly PlannedMeal[], context: CostContext): Basket {
+  const basket = new Basket(context.prices);
+  for (const { planRecipe, servingCount } of listBatches(meals, context)) {
     basket.addServings(planRecipe.groceryAmounts, servingCount);
   }
   return basket;

@@ -10,7 +10,7 @@ import { listLibraryRecipes } from '../recipes/library';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { buildRecipeItem } from '../recipes/recipeItem';
 import type { GroceryAmount } from '../shopping/Basket';
-import { findGroceryId } from '../shopping/groceryLookup';
+import { convertToGroceryGrams, findGroceryId } from '../shopping/groceryLookup';
 import { getPackEdibleGrams } from '../shopping/packs';
 import { KCAL_PER_GRAM } from '../targets/macroTargets';
 
@@ -86,7 +86,9 @@ function buildPlanRecipe(recipe: Recipe): PlanRecipe {
     item ? { item, groceryId: groceryIds[index] } : [],
   );
   const sumGramsPerServing = (matches: readonly MatchedItem[]): number =>
-    sumBy(matches, ({ item }) => item.grams) / recipe.servings;
+    sumBy(matches, ({ item, groceryId }) =>
+      groceryId ? convertToGroceryGrams(item, groceryId) : item.grams,
+    ) / recipe.servings;
   const serving = buildRecipeItem(recipe, 1);
   return {
     recipe,

@@ -3,7 +3,7 @@ import type { UnitSystem } from '../common/units';
 import { inflectMeasureLabel } from '../portion/measureText';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { countCookUnits, formatCookAmount } from '../shopping/amountText';
-import { findGroceryId } from '../shopping/groceryLookup';
+import { buildNameKey, convertToGroceryGrams, findGroceryId } from '../shopping/groceryLookup';
 import { formatIngredientTotal } from '../shopping/ingredientTotal';
 
 /** `measure` followed by `name` reads as one line: "2 onions", "3 cloves garlic". */
@@ -18,8 +18,27 @@ export function describeGroceryAmount(
   return {
     measure: formatCookAmount(grams, measure, units),
     name:
-      measure.unit === 'piece' ? inflectMeasureLabel(name, countCookUnits(grams, measure)) : name,
+      measure.unit === 'piece'
+        ? inflectMeasureLabel(name, countCookUnits(grams, measure))
+        : name.replace(/^canned /, ''),
   };
+}
+
+/** An ingredient that is worded differently from its grocery, such as "lemon juice", keeps its words. */
+function scaleIngredient(
+  ingredient: RecipeIngredient,
+  factor: number,
+  units: UnitSystem,
+): IngredientText {
+  const { name, item } = ingredient;
+  const groceryId = findGroceryId(ingredient);
+  const groceryText =
+    groceryId &&
+    item &&
+    describeGroceryAmount(groceryId, convertToGroceryGrams(item, groceryId) * factor, units);
+  return groceryText && buildNameKey(groceryText.name) === buildNameKey(name)
+    ? groceryText
+    : { measure: formatIngredientTotal([{ ingredient, factor }], units), name };
 }
 
 /** Returns the ingredients of `recipe` for `servingCount` servings, in a cook's measures. */
@@ -28,11 +47,7 @@ export function scaleIngredients(
   servingCount: number,
   units: UnitSystem,
 ): IngredientText[] {
-  const factor = servingCount / recipe.servings;
-  return recipe.ingredients.map(ingredient => {
-    const groceryId = findGroceryId(ingredient);
-    return groceryId && ingredient.item
-      ? describeGroceryAmount(groceryId, ingredient.item.grams * factor, units)
-      : { measure: formatIngredientTotal([{ ingredient, factor }], units), name: ingredient.name };
-  });
+  return recipe.ingredients.map(ingredient =>
+    scaleIngredient(ingredient, servingCount / recipe.servings, units),
+  );
 }

@@ -1,13 +1,14 @@
+import { upsertById } from '../common/arrays';
 import { clampNumber, sumBy } from '../common/math';
 import { MEAL_SLOTS } from '../diary/mealSlot';
 
 import { getPreferredMinutes } from './cookingTime';
 import { SLOT_ENERGY_SHARES, summarizeDay, sumServingAmounts } from './dayTargets';
 import type { PlanContext } from './planContext';
-import { listBatches } from './planCost';
-import type { PlannedMeal } from './plannedMeal';
+import { buildBasket } from './planCost';
+import { listLeftoverMeals, type PlannedMeal } from './plannedMeal';
 import type { PlanRecipe } from './planRecipe';
-import { createAllowedRecipeFilter } from './restrictions';
+import { createAllowedRecipeFilter, listViolatedRestrictions } from './restrictions';
 import { fitServings } from './search/draft';
 import { RecipeScorer, type OpenDish, type OpenMeal } from './search/RecipeScorer';
 
@@ -15,8 +16,8 @@ const COST_WEIGHT = 0.6;
 /** The limits of a suggested meal's calories, relative to the usual share of its slot. */
 const MEAL_SIZE_RANGE = { min: 0.4, max: 1.75 };
 
-/** A planned meal to replace, or a date and a slot without `id` for a meal to add. */
-export type MealPosition = Pick<PlannedMeal, 'date' | 'slot'> & Partial<Pick<PlannedMeal, 'id'>>;
+/** A planned meal to replace, or a date and a slot with a new id for a meal to add. */
+export type MealPosition = Pick<PlannedMeal, 'id' | 'date' | 'slot'>;
 
 export interface SwapSuggestion {
   planRecipe: PlanRecipe;
@@ -62,6 +63,37 @@ export function suggestServings(
   return fitServings(planRecipe, buildOpenMeal(position, meals, context).kcal);
 }
 
+/**
+ * Returns `meals` with `servings` of `planRecipe` at `position`, as a meal that the user placed.
+ * The leftovers of a replaced meal take the new recipe too, when it keeps and is allowed then.
+ */
+export function applySwap(
+  { planRecipe, servings }: Pick<SwapSuggestion, 'planRecipe' | 'servings'>,
+  { id, date, slot }: MealPosition,
+  meals: readonly PlannedMeal[],
+  context: PlanContext,
+): PlannedMeal[] {
+  const recipeId = planRecipe.recipe.id;
+  const replacedMeal = meals.find(meal => meal.id === id);
+  const leftoverMeals =
+    replacedMeal && planRecipe.isGoodAsLeftovers ? listLeftoverMeals(replacedMeal, meals) : [];
+  const otherMeals = meals.map(meal =>
+    leftoverMeals.includes(meal) &&
+    listViolatedRestrictions(planRecipe, meal.date, context).length === 0
+      ? { ...meal, recipeId, servings: suggestServings(planRecipe, meal, meals, context) }
+      : meal,
+  );
+  return upsertById(otherMeals, {
+    id,
+    date,
+    slot,
+    recipeId,
+    servings,
+    source: 'user',
+    note: replacedMeal?.note,
+  });
+}
+
 /** Returns every other allowed recipe for `position`, best first. `meals` are the week's meals. */
 export function suggestSwaps(
   position: MealPosition,
@@ -69,30 +101,22 @@ export function suggestSwaps(
   context: PlanContext,
 ): SwapSuggestion[] {
   const { id, date, slot } = position;
-  const scorer = new RecipeScorer(
-    meals.filter(meal => meal.id !== id),
-    date,
-    0,
-    context,
-  );
+  const otherMeals = meals.filter(meal => meal.id !== id);
+  const scorer = new RecipeScorer(otherMeals, date, 0, context);
   const openMeal = buildOpenMeal(position, meals, context);
   const dish: OpenDish = {
     slot,
     dayIndex: 0,
     preferredMinutes: getPreferredMinutes(date, slot),
+    maxCost: Infinity,
     meals: [openMeal],
   };
-  const [current] = listBatches(
-    meals.filter(meal => meal.id === id),
-    context,
-  );
-  const currentCost = current
-    ? scorer.basket.calculateChange(current.planRecipe.groceryAmounts, current.servingCount).cost
-    : 0;
+  const currentRecipeId = meals.find(meal => meal.id === id)?.recipeId;
+  const currentCost = buildBasket(meals, context).calculateCost();
   const listAllowedRecipes = createAllowedRecipeFilter(context);
 
   return listAllowedRecipes(date)
-    .filter(planRecipe => planRecipe.slots.includes(slot) && planRecipe !== current?.planRecipe)
+    .filter(({ recipe, slots }) => slots.includes(slot) && recipe.id !== currentRecipeId)
     .map(planRecipe => ({
       planRecipe,
       penalty: scorer.calculatePenalty(planRecipe, dish, COST_WEIGHT),
@@ -100,15 +124,9 @@ export function suggestSwaps(
     .sort((first, second) => first.penalty - second.penalty)
     .map(({ planRecipe }) => {
       const servings = fitServings(planRecipe, openMeal.kcal);
-      const { cost } = scorer.basket.calculateChange(
-        planRecipe.groceryAmounts,
-        scorer.getHouseholdServings(servings),
-      );
+      const swappedMeals = applySwap({ planRecipe, servings }, position, meals, context);
+      const costChange = buildBasket(swappedMeals, context).calculateCost() - currentCost;
       const isPriced = planRecipe.unlistedIngredients.length === 0;
-      return {
-        planRecipe,
-        servings,
-        costChange: isPriced ? Math.round(cost - currentCost) : undefined,
-      };
+      return { planRecipe, servings, costChange: isPriced ? costChange : undefined };
     });
 }

@@ -1,6 +1,9 @@
+import { splitWords } from '../catalog/terms';
 import { groupBy, removeDuplicates } from '../common/arrays';
 import { sumBy } from '../common/math';
 import type { UnitSystem } from '../common/units';
+import type { FoodItem } from '../food/foodItem';
+import { singularizeMeasureLabel } from '../portion/measureText';
 import type { RecipeIngredient } from '../recipes/recipe';
 
 import { formatCount, formatWeight } from './amountText';
@@ -11,18 +14,24 @@ export interface IngredientUse {
   factor: number;
 }
 
+/** Omits a label that the name repeats, so that "3 leeks" is "3" beside the name "leeks". */
+function getCountLabel({ name, item }: RecipeIngredient): string | undefined {
+  const label = item?.portion?.label;
+  return label && splitWords(name).some(word => singularizeMeasureLabel(word) === label)
+    ? ''
+    : label;
+}
+
 function formatResolvedTotal(uses: readonly IngredientUse[], units: UnitSystem): string {
-  const labels = removeDuplicates(uses.map(({ ingredient }) => ingredient.item?.portion?.label));
-  const [label] = labels;
-  return label && labels.length === 1
-    ? formatCount(
-        sumBy(uses, ({ ingredient, factor }) => (ingredient.item?.portion?.quantity ?? 0) * factor),
-        label,
-      )
-    : formatWeight(
-        sumBy(uses, ({ ingredient, factor }) => (ingredient.item?.grams ?? 0) * factor),
-        units,
-      );
+  const [label, ...otherLabels] = removeDuplicates(uses.map(use => getCountLabel(use.ingredient)));
+  const sumAmounts = (getAmount: (item: FoodItem) => number): number =>
+    sumBy(uses, ({ ingredient: { item }, factor }) => (item ? getAmount(item) * factor : 0));
+  if (label === undefined || otherLabels.length > 0) {
+    const grams = sumAmounts(item => item.grams);
+    return formatWeight(grams, units);
+  }
+  const count = sumAmounts(item => item.portion?.quantity ?? 0);
+  return formatCount(count, label);
 }
 
 /** An amount without a weight cannot be converted, so it is multiplied as written: "2 × 1 sachet". */

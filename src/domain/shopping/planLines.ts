@@ -4,10 +4,11 @@ import { GROCERIES } from '../../data/groceries/groceries';
 import { groupBy } from '../common/arrays';
 import { capitalizeText } from '../common/text';
 import type { UnitSystem } from '../common/units';
-import { buildBasket, listBatches } from '../plan/planCost';
 import type { CostContext } from '../plan/planContext';
+import { buildBasket, listBatches } from '../plan/planCost';
 import type { PlannedMeal } from '../plan/plannedMeal';
 
+import { estimateAisle } from './aisleEstimate';
 import { formatCookAmount } from './amountText';
 import { calculateLineCost, type BasketLine } from './Basket';
 import { buildNameKey } from './groceryLookup';
@@ -68,7 +69,7 @@ function buildUnlistedLines(
       name: capitalizeText(name),
       quantity,
       usedQuantity: quantity,
-      aisle: 'other',
+      aisle: estimateAisle(foodUses[0]?.ingredient.item?.foodId),
       estCost: price,
       priceQuantity: quantity,
       price,
@@ -82,15 +83,14 @@ export function buildPlanLines(
   context: CostContext,
   units: UnitSystem,
 ): PlanLine[] {
-  const batches = listBatches(meals, context);
-  const unlistedUses = batches.flatMap(({ planRecipe, servingCount }) =>
+  const unlistedUses = listBatches(meals, context).flatMap(({ planRecipe, servingCount }) =>
     planRecipe.unlistedIngredients.map(ingredient => ({
       ingredient,
       factor: servingCount / planRecipe.recipe.servings,
     })),
   );
   return [
-    ...buildBasket(batches, context.prices)
+    ...buildBasket(meals, context)
       .listLines()
       .map(line => buildGroceryLine(line, units)),
     ...buildUnlistedLines(unlistedUses, context.prices, units),

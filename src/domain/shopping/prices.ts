@@ -39,7 +39,7 @@ export function findPriceOverride(itemKey: string, prices: PriceList): number | 
 }
 
 /** Returns minor units of `currency`, rounded up so that a price is never below its source. */
-export function estimatePrice(grams: number, usdPerKg: number, currency: Currency): number {
+function estimatePrice(grams: number, usdPerKg: number, currency: Currency): number {
   const usd = (grams / GRAMS_PER_KG) * usdPerKg;
   return Math.ceil(usd * CURRENCY_PRICE_FACTORS[currency] * MINOR_UNITS_PER_MAJOR);
 }

@@ -3,19 +3,23 @@ import type { MealSlot } from '../../diary/mealSlot';
 import { countHouseholdServings } from '../../household/portions';
 import type { Basket } from '../../shopping/Basket';
 import type { PlanContext } from '../planContext';
-import { buildBasket, listBatches } from '../planCost';
+import { buildBasket } from '../planCost';
 import type { PlannedMeal } from '../plannedMeal';
 import type { PlanNutrients, PlanRecipe } from '../planRecipe';
 
-import { fitServings } from './draft';
+import { fitServings, listDishMeals, type Dish, type DraftMeal } from './draft';
 import {
   calculateCostUnit,
+  calculateOverspendPenalty,
   calculateProteinPenalty,
   calculateRequirementPenalty,
   calculateShoppingPenalty,
   calculateTimePenalty,
 } from './penalties';
 import { VarietyTracker } from './VarietyTracker';
+
+/** Requirements grow with the cost weight, so that a saving does not outweigh them. */
+const REQUIREMENT_GROWTH_RATIO = 0.25;
 
 /** One meal to fill, with the totals of the other meals of its day. */
 export interface OpenMeal {
@@ -29,12 +33,14 @@ export interface OpenDish {
   slot: MealSlot;
   dayIndex: number;
   preferredMinutes: number;
+  /** The most that the dish may add to the cost, in minor units. */
+  maxCost: number;
   meals: readonly OpenMeal[];
 }
 
 /** Scores a recipe against the rest of a plan: its groceries, its recipes and each day's totals. */
 export class RecipeScorer {
-  readonly variety: VarietyTracker;
+  private readonly variety: VarietyTracker;
   readonly basket: Basket;
   private readonly costUnit: number;
   private readonly householdServingsCache = new Map<number, number>();
@@ -47,7 +53,7 @@ export class RecipeScorer {
     private readonly context: PlanContext,
   ) {
     this.costUnit = calculateCostUnit(context);
-    this.basket = buildBasket(listBatches(meals, context), context.prices);
+    this.basket = buildBasket(meals, context);
     this.variety = new VarietyTracker(minRecipeCount);
     for (const { recipeId = '', date } of meals) {
       const planRecipe = context.recipes.get(recipeId);
@@ -57,7 +63,7 @@ export class RecipeScorer {
     }
   }
 
-  getHouseholdServings(userServings: number): number {
+  private getHouseholdServings(userServings: number): number {
     let servingCount = this.householdServingsCache.get(userServings);
     if (servingCount === undefined) {
       servingCount = countHouseholdServings(userServings, this.context.portionFactors);
@@ -66,7 +72,29 @@ export class RecipeScorer {
     return servingCount;
   }
 
-  /** Lower is better. The requirements grow with `costWeight`, so saving money never outweighs them. */
+  addGroceries(meals: readonly DraftMeal[]): void {
+    for (const { planRecipe, servings } of meals) {
+      this.basket.addServings(planRecipe.groceryAmounts, this.getHouseholdServings(servings));
+    }
+  }
+
+  removeGroceries(meals: readonly DraftMeal[]): void {
+    for (const { planRecipe, servings } of meals) {
+      this.basket.addServings(planRecipe.groceryAmounts, -this.getHouseholdServings(servings));
+    }
+  }
+
+  addDish(dish: Dish): void {
+    this.variety.addRecipe(dish.meal.planRecipe, dish.meal.day.index);
+    this.addGroceries(listDishMeals(dish));
+  }
+
+  removeDish(dish: Dish): void {
+    this.variety.removeRecipe(dish.meal.planRecipe, dish.meal.day.index);
+    this.removeGroceries(listDishMeals(dish));
+  }
+
+  /** Lower is better. `costWeight` is the penalty for 1 USD per adult. */
   calculatePenalty(planRecipe: PlanRecipe, dish: OpenDish, costWeight: number): number {
     let requirementPenalty = calculateTimePenalty(planRecipe, dish.preferredMinutes);
     let proteinPenalty = 0;
@@ -86,7 +114,8 @@ export class RecipeScorer {
     }
     const basketChange = this.basket.calculateChange(planRecipe.groceryAmounts, servingCount);
     return (
-      requirementPenalty * (1 + costWeight / 2) +
+      requirementPenalty * (1 + costWeight * REQUIREMENT_GROWTH_RATIO) +
+      calculateOverspendPenalty(basketChange.cost - dish.maxCost, this.costUnit) +
       proteinPenalty +
       calculateShoppingPenalty(planRecipe, basketChange, this.costUnit, costWeight) +
       this.variety.calculatePenalty(planRecipe, dish.slot, dish.dayIndex)

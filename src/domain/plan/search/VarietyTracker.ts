@@ -14,8 +14,8 @@ interface RepeatRule {
   foodPenalty: number;
 }
 
-const MAIN_MEAL_RULE: RepeatRule = { maxCookCount: 1, recipePenalty: 6, foodPenalty: 0.4 };
-const SMALL_MEAL_RULE: RepeatRule = { maxCookCount: 3, recipePenalty: 0.6, foodPenalty: 0.15 };
+const MAIN_MEAL_RULE: RepeatRule = { maxCookCount: 2, recipePenalty: 10, foodPenalty: 0.8 };
+const SMALL_MEAL_RULE: RepeatRule = { maxCookCount: 3, recipePenalty: 0.6, foodPenalty: 0.2 };
 const REPEAT_RULES: Record<MealSlot, RepeatRule> = {
   breakfast: SMALL_MEAL_RULE,
   lunch: MAIN_MEAL_RULE,

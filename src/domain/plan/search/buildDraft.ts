@@ -75,8 +75,8 @@ function buildMeals(
   });
 }
 
-/** A dinner also supplies the next day's lunch when that is a weekday. */
-function buildDish(meal: DraftMeal, meals: readonly DraftMeal[]): Dish {
+/** A dinner also supplies the next day's lunch on a weekday, or on any day for one person. */
+function buildDish(meal: DraftMeal, meals: readonly DraftMeal[], personCount: number): Dish {
   const dish = {
     meal,
     candidates: meal.candidates,
@@ -85,7 +85,7 @@ function buildDish(meal: DraftMeal, meals: readonly DraftMeal[]): Dish {
   const nextLunch = meals.find(
     ({ day, slot }) => slot === 'lunch' && day.index === meal.day.index + 1,
   );
-  if (meal.slot !== 'dinner' || !nextLunch || !isWeekday(nextLunch.day.date)) {
+  if (meal.slot !== 'dinner' || !nextLunch || (personCount > 1 && !isWeekday(nextLunch.day.date))) {
     return dish;
   }
   const allowedNextDay = new Set(nextLunch.day.allowedRecipes);
@@ -120,9 +120,12 @@ export function buildDraft(
     return day;
   });
   const meals = days.flatMap(day => day.meals);
-  const dishes = meals.map(meal => buildDish(meal, meals));
+  const dishes = meals.map(meal => buildDish(meal, meals, context.portionFactors.length));
+  const cookedDishes = dishes.filter(({ meal }) =>
+    dishes.every(other => other.leftoverMeal !== meal),
+  );
   return {
-    days,
-    dishes: dishes.filter(({ meal }) => dishes.every(other => other.leftoverMeal !== meal)),
+    days: days.filter(day => day.meals.length > 0),
+    dishes: cookedDishes.sort((first, second) => second.meal.idealKcal - first.meal.idealKcal),
   };
 }

@@ -36,6 +36,7 @@ export interface Dish {
 
 export interface Draft {
   days: DraftDay[];
+  /** Largest meal first, so that dinners have the first claim on the budget. */
   dishes: Dish[];
 }
 
