@@ -13,12 +13,14 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     bbq: 'barbecue',
     beetroot: 'beet',
     breadcrumb: 'bread crumb',
+    brioches: 'brioche',
     brownies: 'brownie',
     capsicum: 'bell pepper',
     catsup: 'ketchup',
     chile: 'chili',
     chilli: 'chili',
     chillies: 'chili',
+    cookies: 'cookie',
     cornflake: 'corn flake',
     cornflour: 'cornstarch',
     courgette: 'zucchini',
@@ -34,6 +36,7 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     gelatine: 'gelatin',
     greens: 'greens',
     haricot: 'navy',
+    hoagies: 'hoagie',
     houmous: 'hummus',
     lasagne: 'lasagna',
     linseed: 'flaxseed',
@@ -44,6 +47,7 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     mayo: 'mayonnaise',
     milkshake: 'milk shake',
     mince: 'ground',
+    mousses: 'mousse',
     non: 'free',
     nonfat: 'fat free',
     omelette: 'omelet',
@@ -54,12 +58,14 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     rocket: 'arugula',
     savoury: 'savory',
     skimmed: 'skim',
+    smoothies: 'smoothie',
     soya: 'soy',
     swede: 'rutabaga',
     sweetcorn: 'sweet corn',
     sweets: 'candy',
     tin: 'can',
     tinned: 'canned',
+    toasties: 'toastie',
     veg: 'vegetable',
     veggie: 'vegetable',
     veggies: 'vegetable',
@@ -75,27 +81,27 @@ export const STOP_WORDS = createWordSet('a an and de for in n of on or the to wi
 
 /** Terms for cut, size, quality or packaging, which do not change what the food is. */
 export const DESCRIPTOR_TERMS = createWordSet(`
-  about additional any assorted baby bag beaten big bite blanched boiling bone boneless bottle
-  bottled bought bowl box brand brewed bunch chilled chopped chunk chunky classic cleaned coarse
-  coarsely cold cooled cored cracked crumbled crushed cube cubed cup cut defrosted deseeded
-  deveined diced divided drained drizzle extra favorite favourite fillet fine finely firm flaked
-  floret fresh freshly garnish glass good grated ground half halved handful head heated homemade
-  hot hulled iced inch jar jarred julienned jumbo kernel large leaf leftover lightly lukewarm
-  mashed medium melted mild minced mini mixed natural optional organic original pack package
-  packaged packed packet peeled piece pitted plain plate portion prepared pure pureed quality
-  quartered regular rinsed ripe roughly scoop seasoned section seeded seedless segment serving
-  shaved shelled shredded side sifted size sized skinless skinned slice sliced slivered small
-  soaked soft softened spear sprig squeezed stale stalk stem store strip style taste thawed thick
-  thickly thin thinly toasted torn trimmed type unpeeled variety warm warmed washed wedge whisked
-  whole young
+  about additional any assorted baby bag baking beaten big bite blanched boiling bone boneless
+  bottle bottled bought bowl box brand brewed bunch chilled chopped chunk chunky classic cleaned
+  coarse coarsely cold cooking cooled cored cracked crumbled crushed cube cubed cup cut deep
+  defrosted deseeded deveined diced divided drained drizzle eating extra favorite favourite fillet
+  fine finely firm flaked floret floury fresh freshly garnish glass good grated ground half halved
+  handful head heated homemade hot hulled iced inch jar jarred julienned jumbo kernel large leaf
+  leftover lightly lukewarm mashed mature medium melted mild minced mini mixed natural one
+  optional organic original oven pack package packaged packed packet pan peeled piece pitted plain
+  plate portion prepared pure pureed quality quartered regular rinsed ripe roast roughly scoop
+  seasoned section seeded seedless segment serving shaved shelled shredded side sifted size sized
+  skinless skinned slice sliced slivered small soaked soft softened spear sprig squeezed stale
+  stalk stem store strip strong style taste thawed thick thickly thin thinly toasted torn trimmed
+  type unpeeled variety warm warmed washed waxy wedge whisked whole young
 `);
 
 /** Terms for a variety of a food. Another variety of the same food is still a close match. */
 export const MODIFIER_TERMS = createWordSet(`
   added black brown creamy crispy crunchy dark enriched flavor flavored fortified free full golden
-  green lean less light low lower no part purple red reduced salted sharp skim skin smoked smooth
-  sodium spicy sweet sweetened unbleached unflavored unsalted unsweetened virgin white wild without
-  yellow
+  green instant lean less light low lower no part purple quick red reduced salted sharp skim skin
+  smoked smooth sodium spicy sweet sweetened unbleached unflavored unsalted unsweetened virgin
+  white wild without yellow
 `);
 
 /** Foods or nutrients that are modifiers in "low fat", "no salt" and "sugar free". */

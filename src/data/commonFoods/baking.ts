@@ -93,7 +93,7 @@ Fresh yeast | spoon
 Nutritional yeast | spoon
   - | ~18375 | 2 tbsp=5, cup=80
 
-Vanilla extract | spoon | vanilla, vanilla essence, vanilla bean, vanilla paste, extract
+Vanilla extract | spoon | vanilla, vanilla essence, vanilla bean, vanilla pod, vanilla paste, extract
   - | 02050 | 1 tsp=4.2, tbsp=13, cup=208
 
 Almond extract | spoon | almond essence

@@ -49,10 +49,19 @@ Gluten-free bread | bread | gluten-free toast | egg?
   - | 28337 | 1 slice=35
 
 Cornbread | bread | corn bread | gluten, milk, egg
-  - | 18024 | 1 piece=65
+  - | 18024 | 1 piece=65, cup=100
+
+Hush puppies | bread | corn fritters, fritters | gluten, milk, egg
+  - | 18270 | 3 piece=22, cup=152
 
 Banana bread | bread | banana loaf | gluten, egg, milk?, tree_nuts?
   - | 18019 | 1 slice=60
+
+Courgette bread | bread | | gluten, egg, milk?, tree_nuts?
+  - | ~18019 | 1 slice=60
+
+Pumpkin bread | bread | | gluten, egg, milk?, tree_nuts?
+  - | ~18019 | 1 slice=60
 
 French toast | bread | eggy bread | gluten, egg, milk
   - | 18269 | 2 slice=65
@@ -151,6 +160,15 @@ Poppadom | flatbread | papad, papadum
 
 Arepa | flatbread | | milk?
   - | 36415 | 1 piece=98
+
+Dosa | flatbread
+  - | 20061:28 + 16083:9 + 14411:58 + 04582:4 + 02047:1 | 1 piece=90
+
+Idli | flatbread
+  - | 20061:26 + 16083:9 + 14411:64 + 02047:1 | 3 piece=40
+
+Injera | flatbread | | gluten?
+  - | 20142:36 + 14411:64 | 1 piece=130
 
 Pizza base | flatbread | pizza dough, pizza crust | gluten
   - | 20083:60 + 14411:35 + 04053:3 + 18375:1 + 02047:1 | 100 g, crust=400

@@ -48,7 +48,7 @@ Palm oil | pouring-liquid
 Cod liver oil | pouring-liquid | fish oil
   - | 04589 | 1 tsp=4.5, tbsp=13.6, cup=218
 
-Cooking spray | pouring-liquid | nonstick spray, oil spray, nonstick cooking spray, non-stick cooking spray, vegetable oil spray, olive oil spray, vegetable cooking spray, vegetable oil cooking spray
+Cooking spray | pouring-liquid | spray, nonstick spray, oil spray, nonstick cooking spray, non-stick cooking spray, vegetable oil spray, olive oil spray, vegetable cooking spray, vegetable oil cooking spray
   - | 04679 | 1 spray=0.3
 
 Lard | butter
@@ -264,6 +264,15 @@ Queso dip | jar | cheese dip, queso | milk
 Bean dip | jar
   - | 27065 | 2 tbsp=18
 
+Sour cream dip | jar | dip, onion dip, spinach dip
+  - | 01056:82 + 04025:12 + 11156:5 + 02047:1 | 2 tbsp=15
+
+Olive tapenade | olive | tapenade | fish?
+  - | 09193:76 + 02054:9 + 04053:15 | 1 tbsp=15
+
+Chimichurri | herb
+  - | 11297:30 + 04053:48 + 02068:17 + 11215:5 | 1 tbsp=14
+
 Pickle relish | jar | relish, sweet relish, sweet pickle relish
   - | 11945 | 1 tbsp=15, packet=10, cup=245
 
@@ -279,7 +288,7 @@ Yeast extract | jar | marmite, vegemite | gluten
 Honey * | honey-pot | runny honey, manuka honey
   - | 19296 | 1 tbsp=21, tsp=7, packet=14, cup=339
 
-Jam * | jar | strawberry jam, raspberry jam, preserves, fruit spread, apricot jam
+Jam * | jar | strawberry jam, raspberry jam, preserves, fruit spread, apricot jam, apricot spread
   - | 19297 | 1 tbsp=20, cup=320, packet=14
   reduced-sugar | 43344 | 1 tbsp=20, cup=320
 

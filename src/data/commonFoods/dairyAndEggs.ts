@@ -218,8 +218,8 @@ Roquefort | cheese-wedge | roquefort cheese | milk
   - | 01039 | 30 g
 
 Goat's cheese | cheese-wedge | chevre | milk
-  - | 01157 | 30 g, cup=140
-  soft | 01159 | 30 g, cup=140
+  - | 01159 | 30 g, cup=140
+  hard | 01156 | 30 g, cup=140
 
 Monterey Jack cheese | cheese-wedge | monterey jack, jack cheese, pepper jack, pepper jack cheese | milk
   - | 01025 | 30 g, cup=113, tbsp=7, slice=21
@@ -301,7 +301,7 @@ Ghee | butter | clarified butter | milk
 Margarine | butter | stick margarine, tub margarine, vegan butter | milk?, soy?
   - | 04610 | 1 tbsp=14, stick=113, tsp=4.7, pat=5, cup=227
 
-Light margarine | butter | low-fat spread, vegetable oil spread, reduced-fat margarine, buttery spread | milk?, soy?
+Light margarine | butter | low-fat spread, vegetable oil spread, butter spread, reduced-fat margarine, buttery spread | milk?, soy?
   - | 04128 | 1 tbsp=14.9, tsp=4.8, cup=232
 
 Double cream | glass-of-milk | heavy cream, heavy whipping cream, whipping cream | milk
@@ -334,5 +334,7 @@ Whipped topping | glass-of-milk | cool whip | milk
 
 Coffee creamer | glass-of-milk | creamer | milk
   - | 01067 | 1 tbsp=15, cup=240
-  powdered | 01069 | 1 tbsp=15, tsp=2, packet=3, cup=94
+
+Powdered coffee creamer | glass-of-milk | coffee whitener | milk
+  - | 01069 | 1 tsp=2, packet=3, cup=94
 `;

@@ -138,10 +138,10 @@ Italian sub with cold meats | sandwich | italian sub, sub, submarine sandwich, h
 Meatball sub | sandwich | meatball sandwich | gluten, milk, egg?
   - | 21158 | 1 sandwich=209
 
-Egg, cheese and bacon muffin | sandwich | egg mcmuffin, breakfast sandwich, egg muffin | gluten
+Bacon and egg muffin | sandwich | egg mcmuffin, breakfast sandwich, egg muffin | gluten, milk
   - | 21021 | 1 sandwich=126
 
-Sausage, egg and cheese muffin | sandwich | sausage mcmuffin, sausage muffin | gluten
+Sausage and egg muffin | sandwich | sausage mcmuffin, sausage muffin | gluten, milk
   - | 21022 | 1 piece=165
 
 Ham and cheese croissant | croissant
@@ -191,6 +191,15 @@ Cheese enchilada | burrito | enchilada | milk, gluten?
 
 Chicken enchilada | burrito
   - | 18363:26 + 05013:45 + 27063:45 + 01009:15 | 2 enchilada=131
+
+Beef chimichanga | burrito | chimichanga | gluten, milk
+  - | 21064:93 + 04582:7 | 1 piece=180
+
+Chilaquiles | shallow-pan-of-food
+  - | 19056:24 + 27047:52 + 01228:9 + 01056:5 + 01132:10 | 1 plate=280, cup=200
+
+Huevos rancheros | cooking
+  - | 01128:92 + 18363:48 + 06164:70 + 16103:70 + 01228:15 | 1 plate=295
 
 Beef taco * | taco | taco | milk, gluten?
   - | 21082 | 2 taco=69
@@ -531,13 +540,52 @@ Cauliflower cheese | shallow-pan-of-food
 Corned beef hash | shallow-pan-of-food
   - | 22908 | 1 cup=236
 
+Beef stroganoff | shallow-pan-of-food | stroganoff | gluten?
+  - | 13959:38 + 11261:20 + 01056:18 + 11286:9 + 06116:15 | 1 serving=280, cup=250
+
+Lamb tagine | pot-of-food | tagine, lamb stew, irish stew
+  - | 17060:32 + 16057:14 + 11531:28 + 11283:12 + 11125:12 + 04053:2 | 1 bowl=350, cup=245
+
+Toad in the hole | shallow-pan-of-food
+  - | 07064:42 + 20081:16 + 01077:26 + 01123:14 + 04582:2 | 1 serving=250
+
+Stuffed cabbage rolls | shallow-pan-of-food | cabbage rolls
+  - | 11110:40 + 23570:22 + 20045:18 + 11549:20 | 2 roll=130
+
+Stuffed vine leaves | shallow-pan-of-food | dolma, dolmades
+  - | 20045:62 + 11975:22 + 11283:9 + 04053:7 | 4 piece=28
+
+Green bean casserole | shallow-pan-of-food | | gluten, milk
+  - | 11053:60 + 06043:28 + 01079:6 + 21130:6 | 1 cup=230
+
+Creamed spinach | leafy-green | | gluten, milk
+  - | 11458:70 + 06166:30 | 0.5 cup=200
+
+Spinach souffle | shallow-pan-of-food | souffle | egg, milk, gluten
+  - | 11658 | 1 cup=136
+
+Spanakopita | pie | spinach pie
+  - | 11458:40 + 18338:24 + 01019:20 + 01123:8 + 04053:8 | 1 piece=120
+
+Cheese fondue | fondue | fondue
+  - | 01023:62 + 14106:35 + 20027:3 | 0.5 cup=215
+
+Poutine | french-fries | cheesy chips, cheese fries | gluten
+  - | 21138:58 + 06116:26 + 01026:16 | 1 serving=320
+
+Pork schnitzel | cut-of-meat | schnitzel, tonkatsu
+  - | 10064:72 + 18079:15 + 01123:5 + 04582:8 | 1 piece=150
+
+Vegetable tempura | fried-shrimp | tempura
+  - | 11510:30 + 11478:30 + 20081:21 + 01123:4 + 04582:15 | 5 piece=25
+
 Mozzarella sticks | cheese-wedge | | gluten, milk, egg?
   - | 36012 | 4 piece=31
 
-Caesar salad * | green-salad
+Caesar salad * | green-salad | | egg, fish
   - | 11251:120 + 43015:28 + 18243:14 + 01032:10 | 1 bowl=172, cup=80
 
-Chicken Caesar salad | green-salad
+Chicken Caesar salad | green-salad | | egg, fish
   - | 11251:120 + 05747:100 + 43015:32 + 18243:14 + 01032:10 | 1 bowl=276, cup=100
 
 Greek salad | green-salad
@@ -572,4 +620,22 @@ Bean salad | green-salad | three-bean salad
 
 Cucumber salad | green-salad
   - | 11205:85 + 11282:7 + 02053:5 + 19335:2 + 04053:1 | 1 cup=140
+
+Kale salad | green-salad
+  - | 11233:78 + 04135:12 + 09079:6 + 12036:4 | 1 bowl=150, cup=60
+
+Tomato salad | green-salad
+  - | 11529:86 + 11282:10 + 04053:4 | 1 cup=170
+
+Couscous salad | green-salad
+  - | 20029:62 + 11529:16 + 11205:16 + 04053:6 | 1 cup=170
+
+Lentil salad | green-salad
+  - | 16070:66 + 11529:14 + 11205:14 + 04053:6 | 1 cup=180
+
+Chickpea salad | green-salad
+  - | 16057:58 + 11529:18 + 11205:18 + 04053:6 | 1 cup=170
+
+Prawn cocktail | shrimp
+  - | 15271:60 + 11252:20 + 04017:20 | 1 serving=140
 `;

@@ -121,6 +121,9 @@ Prune juice | beverage-box
 Mango juice | beverage-box | mango nectar
   - | 09436 | 1 glass=250, cup=251
 
+Pear juice | beverage-box | pear nectar
+  - | 09262 | 1 glass=250, fl oz=31, cup=250
+
 Apricot nectar | beverage-box | peach nectar
   - | 09036 | 1 glass=250, fl oz=31, cup=251
 
@@ -142,6 +145,12 @@ Fruit punch | beverage-box | juice drink, fruit drink, orange squash, cordial
 
 Lemonade | lemon
   - | 14293 | 1 glass=250, fl oz=31, cup=247
+
+Kombucha | beverage-box
+  - | 14355:96 + 19335:4 | 1 glass=250, bottle=470
+
+Horchata | beverage-box | | milk?, tree_nuts?
+  - | 14638 | 1 glass=250, cup=228
 
 Cola * | cup-with-straw | coke, coca-cola, pepsi, soda, soft drink, fizzy drink, pop
   - | 14148 | 1 can=355, glass=250, bottle=500, fl oz=31, small=492, medium=676, large=984
@@ -264,8 +273,14 @@ Tequila | tumbler-glass
 Brandy | tumbler-glass | cognac
   - | ~14037 | 1 shot=42, fl oz=27.8
 
-Coffee liqueur | tumbler-glass | liqueur, kahlua, triple sec
+Coffee liqueur | tumbler-glass | kahlua
   - | 14414 | 1 shot=42, fl oz=35
+
+Orange liqueur | tumbler-glass | liqueur, triple sec, cointreau, grand marnier, campari, aperol
+  - | ~14414 | 1 shot=42, fl oz=35
+
+Amaretto liqueur | tumbler-glass | amaretto | tree_nuts?
+  - | ~14414 | 1 shot=42, fl oz=35
 
 Irish cream liqueur | tumbler-glass | baileys, irish cream | milk
   - | 14415 | 1 shot=42, fl oz=31

@@ -21,33 +21,33 @@ Plantain | banana
   fried | 09447 | 1 cup=169
 
 Orange * | tangerine | navel orange, blood orange
-  - | 09200 | 1 medium=131, large=184, small=96, fruit=131, cup=180
+  - | 09200 | 1 medium=131, large=184, small=96, cup=180
 
 Clementine | tangerine | easy peeler
-  - | 09433 | 1 fruit=74
+  - | 09433 | 1 medium=74
 
 Mandarin | tangerine | tangerine, satsuma, mandarin orange
   - | 09218 | 1 medium=88, small=76, large=120, cup=195
   canned | 09219 | 0.5 cup=249
 
 Grapefruit | tangerine | pink grapefruit
-  - | 09112 | 0.5 fruit=246, cup=230
+  - | 09112 | 0.5 medium=246, cup=230
   canned | 09120 | 0.5 cup=249
 
 Pomelo | tangerine
-  - | 09295 | 1 cup=190, fruit=609
+  - | 09295 | 1 cup=190, medium=609
 
 Kumquat | tangerine
-  - | 09149 | 5 fruit=19
+  - | 09149 | 5 medium=19
 
 Orange zest | tangerine | orange peel, orange rind
   - | 09216 | 1 tsp=2, tbsp=6
 
 Persimmon | tangerine | sharon fruit, kaki
-  - | 09263 | 1 fruit=168
+  - | 09263 | 1 medium=168
 
 Lemon | lemon
-  - | 09150 | 1 medium=58, fruit=58, wedge=7, cup=212
+  - | 09150 | 1 medium=58, wedge=7, cup=212
 
 Lemon juice | lemon | juice of lemon
   - | 09152 | 1 tbsp=15, lemon=48, cup=244
@@ -56,7 +56,7 @@ Lemon zest | lemon | lemon peel, lemon rind, lime zest, lime peel
   - | 09156 | 1 tsp=2, tbsp=6
 
 Lime | lime
-  - | 09159 | 1 fruit=67
+  - | 09159 | 1 medium=67
 
 Lime juice | lime
   - | 09160 | 1 tbsp=15, lime=44, cup=242
@@ -66,7 +66,7 @@ Strawberries * | strawberry
   frozen | 09318 | 1 cup=221, package=567
 
 Raspberries * | strawberry
-  - | 09302 | 1 cup=123, raspberrie=1.9
+  - | 09302 | 1 cup=123, raspberry=1.9
   frozen | 09518 | 1 cup=140
 
 Cranberries | strawberry
@@ -104,7 +104,7 @@ Blackcurrants | blueberries | black currants
   - | 09083 | 1 cup=112
 
 Mulberries | blueberries
-  - | 09190 | 1 cup=140, fruit=1.5
+  - | 09190 | 1 cup=140, medium=1.5
 
 Boysenberries | blueberries
   - | 09057 | 1 cup=132
@@ -159,7 +159,7 @@ Dried apricots | peach
   - | 09032 | 0.25 cup=130, piece=8
 
 Plum | peach | damson
-  - | 09279 | 1 fruit=66, cup=165
+  - | 09279 | 1 medium=66, cup=165
 
 Prunes | peach | dried plums
   - | 09291 | 4 prune=9.5, cup=174
@@ -170,16 +170,16 @@ Pear * | pear
   dried | 09259 | 0.5 cup=180
 
 Asian pear | pear | nashi pear
-  - | 09340 | 1 fruit=122
+  - | 09340 | 1 medium=122
 
 Quince | pear
-  - | 09296 | 1 fruit=92
+  - | 09296 | 1 medium=92
 
 Guava | pear
-  - | 09139 | 1 fruit=55, cup=165
+  - | 09139 | 1 medium=55, cup=165
 
 Prickly pear | pear | cactus fruit
-  - | 09287 | 1 fruit=103, cup=149
+  - | 09287 | 1 medium=103, cup=149
 
 Cherries | cherries | sweet cherries
   - | 09070 | 0.5 cup=154, cherry=8.2
@@ -193,19 +193,19 @@ Maraschino cherries | cherries | glace cherries
   - | 09328 | 1 cherry=5
 
 Mango * | mango
-  - | 09176 | 1 cup=165, fruit=336
+  - | 09176 | 1 cup=165, medium=336
 
 Dried mango | mango
   - | 09178 | 40 g
 
 Papaya | mango | pawpaw
-  - | 09226 | 1 cup=145, fruit=157, small=157, large=781
+  - | 09226 | 1 cup=145, small=157, large=781, medium=157
 
 Passion fruit | mango | passionfruit
-  - | 09231 | 2 fruit=18, cup=236
+  - | 09231 | 2 medium=18, cup=236
 
 Lychee | mango | litchi
-  - | 09164 | 1 cup=190, fruit=9.6
+  - | 09164 | 1 cup=190, medium=9.6
 
 Jackfruit | mango
   - | 09144 | 1 cup=165
@@ -214,20 +214,23 @@ Star fruit | mango | starfruit, carambola
   - | 09060 | 1 medium=91, large=124, small=70, cup=132
 
 Durian | mango
-  - | 09422 | 1 cup=243, fruit=602
+  - | 09422 | 1 cup=243, medium=602
+
+Dragon fruit | mango | pitaya
+  - | ~09287 | 1 cup=180, medium=200
 
 Tamarind | mango | tamarind paste
-  - | 09322 | 1 tbsp=15, fruit=2, cup=120
+  - | 09322 | 1 tbsp=15, cup=120, medium=2
 
 Pineapple | pineapple
-  - | 09266 | 1 cup=165, fruit=905, slice=166
+  - | 09266 | 1 cup=165, slice=166, medium=905
   canned | 09268 | 1 cup=249, slice=47
 
 Kiwi | kiwi-fruit | kiwifruit, kiwi fruit
-  - | 09148 | 1 fruit=69, cup=180
+  - | 09148 | 1 medium=69, cup=180
 
 Watermelon * | watermelon
-  - | 09326 | 1 cup=152, slice=286, wedge=286, watermelon=12.2
+  - | 09326 | 1 cup=152, slice=286, medium=4500, wedge=286, watermelon=12.2
 
 Cantaloupe | melon | melon, cantaloupe melon, rockmelon
   - | 09181 | 1 cup=160, slice=69, medium=552, large=814, wedge=102, small=441, cantaloupe=13.8

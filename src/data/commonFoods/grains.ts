@@ -84,6 +84,10 @@ Teff | sheaf-of-rice
   cooked | 20143 | 1 cup=252
   dry | 20142 | 1 cup=193
 
+Sorghum | sheaf-of-rice
+  cooked | 20067:35 + 14411:65 | 1 cup=190
+  dry | 20067 | 1 cup=190
+
 Polenta | sheaf-of-rice
   cooked | 08164 | 1 cup=233
   dry | 08159 | 1 cup=170
@@ -101,7 +105,7 @@ Wheat bran | sheaf-of-rice | bran
 Oat bran | sheaf-of-rice
   - | 20033 | 0.25 cup=94
 
-Pasta * | spaghetti | penne, fusilli, rigatoni, farfalle, rotini, pasta shells, bow tie pasta, ziti, orzo | gluten
+Pasta * | spaghetti | penne, fusilli, rigatoni, farfalle, rotini, pasta shells, bow tie pasta, spiral pasta, pasta spirals, ziti, orzo | gluten
   cooked | 20121 | 1 cup=140
   dry | 20120 | 1 cup=100
 
@@ -113,7 +117,7 @@ Macaroni | spaghetti | elbow macaroni, macaroni noodles | gluten
   cooked | ~20121 | 1 cup=140
   dry | ~20120 | 1 cup=100
 
-Wholewheat pasta | spaghetti | wholewheat spaghetti, wholegrain pasta, brown pasta, wholewheat penne, wholewheat macaroni, wholewheat noodles | gluten
+Wholewheat pasta | spaghetti | wholewheat spaghetti, wholegrain pasta, brown pasta, wholewheat penne, wholewheat macaroni, wholewheat rotini, wholewheat fusilli, wholewheat noodles | gluten
   cooked | 20125 | 1 cup=140
   dry | 20124 | 1 cup=100
 
@@ -162,7 +166,7 @@ Instant noodles | steaming-bowl | ramen noodles, instant ramen, pot noodle, cup 
 Crispy chow mein noodles | steaming-bowl | chow mein noodles, crispy noodles | gluten
   - | 20113 | 0.5 cup=56
 
-Porridge * | bowl-with-spoon | oatmeal, cooked oats | gluten?
+Porridge * | bowl-with-spoon | oatmeal, cooked oats, hot cereal | gluten?
   cooked | 08121 | 1 cup=234, tbsp=14.6
   dry | ~08120 | 1 cup=81
 

@@ -63,6 +63,9 @@ Soybeans | beans | soy beans
   cooked | 16109 | 0.5 cup=172, tbsp=10.7
   dried | 16108 | 0.5 cup=186
 
+Soy nuts | beans | roasted soybeans
+  - | 16111 | 0.25 cup=93
+
 Pigeon peas | beans | toor dal, gandules
   cooked | 16102 | 0.5 cup=168
   dried | 16101 | 0.5 cup=205
@@ -164,7 +167,10 @@ Mixed nuts | peanuts | nuts | tree_nuts, peanut
 Trail mix | peanuts | fruit and nut mix | tree_nuts, peanut
   - | 19059 | 0.25 cup=150
 
-Almonds * | chestnut | flaked almonds
+Flaked almonds | chestnut | sliced almonds, slivered almonds
+  - | ~12061 | 2 tbsp=6, cup=92
+
+Almonds * | chestnut
   - | 12061 | 1 handful=28, almond=1.2, cup=143
   roasted | 12063 | 1 handful=28, almond=1.2, cup=138
 
@@ -185,7 +191,7 @@ Hazelnuts | chestnut | filberts
   - | 12120 | 1 handful=28, cup=115
 
 Macadamia nuts | chestnut | macadamias
-  - | 12131 | 1 handful=28, cup=134
+  - | 12131 | 1 handful=28, nut=2.6, cup=134
 
 Brazil nuts | chestnut
   - | 12078 | 3 nut=5, cup=133

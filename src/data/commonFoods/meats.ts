@@ -1,15 +1,17 @@
 // The notation is described in ./index.ts.
 export const MEATS = `
-Chicken breast * | poultry-leg | chicken breast fillet, chicken fillet, chicken cutlet, chicken tenderloin
-  cooked | 05064 | 1 breast=140, cup=140, slice=28
-  grilled | 05747 | 1 breast=140, cup=140, slice=28
-  fried | 05063 | 1 breast=140, cup=140, slice=28
-  raw | 05062 | 1 breast=190, half=170, cup=160
+Chicken breast * | poultry-leg | chicken, poultry, chicken breast fillet, chicken fillet, chicken cutlet, chicken tenderloin
+  cooked | 05064 | 1 breast=140, cup=140, slice=28, piece=85
+  grilled | 05747 | 1 breast=140, cup=140, slice=28, piece=85
+  fried | 05063 | 1 breast=140, cup=140, slice=28, piece=85
+  raw | 05062 | 1 breast=190, half=170, cup=160, piece=115
 
-Chicken * | poultry-leg | chicken meat, chicken pieces
-  cooked | 05013 | 120 g, cup=140, piece=100
-  raw | 05011 | 120 g, cup=140, piece=100
-  canned | 05311 | 120 g, cup=140, piece=100
+Chicken pieces | poultry-leg | chicken meat, chicken parts, skinless whole chicken
+  cooked | 05013 | 120 g, cup=140, piece=100, chicken=658
+  raw | 05011 | 120 g, cup=140, piece=100, chicken=658
+
+Tinned chicken | canned-food | can chicken
+  - | 05311 | 85 g, can=125, cup=205
 
 Chicken thigh * | poultry-leg | chicken thigh fillet
   cooked | 05098 | 2 thigh=70, cup=140
@@ -39,8 +41,11 @@ Chicken wings | poultry-leg | wings
   cooked | 05103 | 4 wing=34
   raw | 05100 | 4 wing=34
 
-Roast chicken | poultry-leg | whole chicken, rotisserie chicken, chicken with skin
-  cooked | 05009 | 150 g, cup=140, chicken=920
+Roast chicken * | poultry-leg | rotisserie chicken
+  - | 05009 | 150 g, cup=140, chicken=600
+
+Whole chicken | poultry-leg | chicken with skin, fryer chicken
+  cooked | ~05009 | 150 g, cup=140, chicken=920
   raw | 05006 | 150 g, cup=140, chicken=920
 
 Chicken mince | poultry-leg | minced chicken
@@ -77,8 +82,8 @@ Cornish hen | poultry-leg | poussin
   raw | 05307 | 0.5 bird=336
 
 Duck | poultry-leg | roast duck
-  cooked | 05140 | 120 g, cup=140
-  raw | 05139 | 120 g, cup=140
+  cooked | 05140 | 120 g, cup=140, duck=1268
+  raw | 05139 | 120 g, cup=140, duck=1268
 
 Duck breast | poultry-leg
   cooked | 05315 | 1 breast=150
@@ -87,6 +92,13 @@ Duck breast | poultry-leg
 Goose | poultry-leg
   cooked | 05147 | 120 g
   raw | 05146 | 120 g
+
+Chicken gizzards | poultry-leg | gizzards
+  cooked | 05024 | 120 g, cup=140
+  raw | 05023 | 120 g, cup=140
+
+Chicken Kiev | poultry-leg | chicken cordon bleu
+  - | 05064:68 + 18079:14 + 01001:12 + 04582:6 | 1 piece=140
 
 Quail | poultry-leg
   cooked | 43282 | 100 g
@@ -136,6 +148,9 @@ Turkey sausage | hot-dog
 
 Turkey ham | turkey
   - | 42128 | 2 slice=20, cup=138
+
+Turkey meatballs | turkey | chicken meatballs
+  - | 05306:84 + 18079:9 + 01129:7 | 4 meatball=28
 
 Beef mince * | cut-of-meat | minced beef, ground meat, hamburger meat, 85% lean ground beef
   cooked | 23570 | 120 g, cup=140
@@ -200,7 +215,7 @@ Skirt steak | cut-of-meat | carne asada, fajita beef
   cooked | 23214 | 120 g, cup=140, steak=254
   raw | 23217 | 120 g, cup=140, steak=382
 
-Stewing beef | cut-of-meat | beef stew meat, stew meat, braising steak, stewing steak
+Stewing beef | cut-of-meat | beef stew meat, stew meat, braising steak, chuck steak, lean chuck roast, lean beef chuck roast, stewing steak
   cooked | 23090 | 120 g, cup=140
   raw | 23093 | 120 g, cup=140
 
@@ -208,9 +223,12 @@ Pot roast | cut-of-meat | chuck roast, beef chuck, beef chuck roast
   cooked | 13373 | 120 g, cup=140
   raw | 13809 | 120 g, cup=140
 
-Roast beef | cut-of-meat | beef joint, silverside, rump roast
-  cooked | 13399 | 120 g, slice=30, cup=140
-  raw | 13868 | 120 g, slice=30, cup=140
+Roast beef | cut-of-meat
+  - | 13399 | 120 g, slice=30, cup=140
+
+Beef joint | cut-of-meat | beef roast, silverside, rump roast
+  cooked | ~13399 | 120 g, cup=140
+  raw | 13868 | 120 g, cup=140
 
 Prime rib | cut-of-meat | rib roast
   cooked | 13826 | 120 g, cup=140
@@ -236,6 +254,18 @@ Tripe | cut-of-meat
   cooked | 23640 | 120 g, cup=140
   raw | 13341 | 120 g, cup=140
 
+Oxtail | cut-of-meat
+  cooked | ~23125 | 120 g, cup=140
+  raw | ~23128 | 120 g, cup=140
+
+Beef kidney | cut-of-meat | kidney
+  cooked | 13324 | 120 g, cup=140
+  raw | 13323 | 120 g, cup=140
+
+Beef tongue | cut-of-meat | tongue
+  cooked | 13340 | 120 g, cup=140
+  raw | 13339 | 120 g, cup=140
+
 Veal | cut-of-meat | veal cutlet, veal escalope
   cooked | 17089 | 120 g, cup=140
   raw | 17088 | 120 g, cup=140
@@ -260,7 +290,7 @@ Pork * | cut-of-meat | pork meat
   cooked | 10188 | 120 g, cup=140
   raw | 10187 | 120 g, cup=140
 
-Pork chop * | cut-of-meat | pork loin chop, pork steak
+Pork chop * | cut-of-meat | pork loin chop, pork steak, pork cutlet
   cooked | 10064 | 1 chop=145
   raw | 10062 | 1 chop=185
 
@@ -328,9 +358,13 @@ Meatballs | meat-on-bone | beef meatballs, italian meatballs | gluten, egg?, mil
 Meatloaf | meat-on-bone | meat loaf
   - | 23571:78 + 18079:8 + 01129:6 + 11935:8 | 1 slice=110
 
-Bacon * | bacon | streaky bacon, bacon rasher, lardons, pancetta, bacon bits
-  cooked | 10862 | 2 slice=11.5, rasher=11.5, strip=11.5, tbsp=7
+Bacon * | bacon | streaky bacon, bacon rasher, lardons, pancetta
+  cooked | 10860 | 2 slice=8.1, rasher=8.1, strip=8.1, tbsp=7, cup=80
+  fried | 10862 | 2 slice=11.5, rasher=11.5, strip=11.5, tbsp=7, cup=80
   raw | 10123 | 2 slice=28, rasher=28, strip=28, cup=150
+
+Bacon bits | bacon
+  - | ~10860 | 1 tbsp=7, cup=112
 
 Back bacon | bacon | canadian bacon
   cooked | 10998 | 2 slice=25, rasher=25

@@ -12,7 +12,7 @@ Wild salmon | fish | sockeye salmon | fish
 Smoked salmon | fish | lox | fish
   - | 15077 | 2 slice=25, cup=136
 
-Tuna * | fish | tuna fish, tuna in water, tuna in brine, light tuna, chunk light tuna | fish
+Tuna * | fish | tuna fish, tuna in water, tuna in brine, light tuna | fish
   canned | 15121 | 1 can=120, cup=154
 
 Tuna in oil | fish | | fish
@@ -33,8 +33,8 @@ Cod * | fish | cod loin | fish
   raw | 15015 | 1 fillet=160, cup=160
 
 White fish * | fish | fish, fish fillet, whitefish | fish
-  cooked | ~15262 | 1 fillet=130, cup=140
-  raw | ~15261 | 1 fillet=160, cup=160
+  cooked | ~15016 | 1 fillet=130, cup=140
+  raw | ~15015 | 1 fillet=160, cup=160
 
 Tilapia | fish | basa | fish
   cooked | 15262 | 1 fillet=87
@@ -69,7 +69,7 @@ Snapper | fish | red snapper | fish
   cooked | 15102 | 1 fillet=170
   raw | 15101 | 1 fillet=218
 
-Trout | fish | rainbow trout | fish
+Trout | fish | rainbow trout, arctic char, steelhead | fish
   cooked | 15241 | 1 fillet=71
   raw | 15240 | 1 fillet=79
 
@@ -115,6 +115,10 @@ Monkfish | fish | | fish
 Grouper | fish | | fish
   cooked | 15032 | 1 fillet=130, cup=140
   raw | 15031 | 1 fillet=160, cup=160
+
+Walleye | fish | pike, zander | fish
+  cooked | 15204 | 1 fillet=124
+  raw | 15064 | 1 fillet=159
 
 Perch | fish | | fish
   cooked | 15061 | 1 fillet=46
@@ -186,6 +190,9 @@ Clams | oyster | cockles | shellfish
 Clam juice | oyster | | shellfish
   - | 15162 | 1 cup=240
 
+Snails | oyster | escargot | shellfish
+  - | 90560 | 85 g
+
 Oysters | oyster | | shellfish
   - | 15171 | 3 medium=50
   cooked | 15231 | 3 medium=25
@@ -201,6 +208,6 @@ Octopus | squid | | shellfish
   cooked | 15230 | 85 g
   raw | 15166 | 85 g
 
-Mixed seafood | shrimp | seafood, seafood mix | shellfish
+Mixed seafood | shrimp | seafood, seafood mix, shellfish | shellfish
   - | 15271:40 + 15165:30 + 15175:30 | 120 g, cup=145
 `;

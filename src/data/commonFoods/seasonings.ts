@@ -148,8 +148,20 @@ Marjoram | herb
 Bay leaf | herb | bay
   dried | 02004 | 1 leaf=0.2, tsp=0.6, tbsp=1.8
 
-Mixed herbs | herb | italian seasoning, herbs, herbes de provence, italian herbs, italian herb seasoning
+Mixed herbs | herb | italian seasoning, herbs, herbes de provence, italian herbs, italian herb seasoning, salt-free seasoning
   dried | 02027:40 + 02003:30 + 02042:30 | 1 tsp=1
+
+Lime leaves | herb | kaffir lime leaves, makrut lime leaves
+  - | ~02004 | 1 leaf=0.3
+
+Curry leaves | herb
+  - | ~02004 | 1 leaf=0.1, sprig=1
+
+Garlic paste | garlic | garlic puree
+  - | ~11215 | 1 tsp=5
+
+Food colouring | droplet | food coloring, food dye
+  - | ~14411 | 1 tsp=5
 
 Lemongrass | herb | lemon grass
   - | 11972 | 1 stalk=20, tbsp=4.8, cup=67

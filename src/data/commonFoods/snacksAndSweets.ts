@@ -58,6 +58,9 @@ Toffee popcorn | popcorn | caramel popcorn, sweet popcorn, kettle corn | milk
 Wasabi peas | pea-pod | | gluten?
   - | 25066 | 28 g
 
+Corn nuts | ear-of-corn
+  - | 19401 | 28 g
+
 Bombay mix | peanuts | snack mix | peanut, gluten?, soy?
   - | ~19031 | 28 g
 
@@ -70,7 +73,7 @@ Soft pretzel | pretzel | | gluten
 Crackers * | rice-cracker | ritz crackers, butter crackers | gluten
   - | 18229 | 5 cracker=3.2, cup=52
 
-Saltine crackers | rice-cracker | saltines, cream crackers, soda crackers | gluten
+Saltine crackers | rice-cracker | saltines, cream crackers, soda crackers, oyster crackers | gluten
   - | 18228 | 5 cracker=3, large=10, cup=45
 
 Wholewheat crackers | rice-cracker | wheat crackers, wholegrain crackers, triscuits | gluten
@@ -88,8 +91,8 @@ Crispbread | rice-cracker | ryvita, rye crackers | gluten
 Oatcakes | rice-cracker | oat cakes | gluten
   - | 08120:82 + 04055:15 + 02047:1.5 | 3 piece=11
 
-Matzo | rice-cracker | | gluten
-  - | 18217 | 1 matzo=28
+Matzo | rice-cracker | matzo meal, matzah | gluten
+  - | 18217 | 1 matzo=28, cup=120
 
 Melba toast | rice-cracker | | gluten
   - | 18220 | 4 piece=5, cup=30
@@ -127,7 +130,7 @@ Dark chocolate * | chocolate-bar | 70% dark chocolate, 85% dark chocolate, bitte
 White chocolate | chocolate-bar | white chocolate chips | milk, soy?
   - | 19087 | 30 g, square=6, bar=85, tbsp=14, cup=170
 
-Chocolate chips | chocolate-bar | semisweet chocolate, semi-sweet chocolate chips, dark chocolate chips, chocolate chunks | milk?, soy?
+Chocolate chips | chocolate-bar | semisweet chocolate, semi-sweet chocolate, semi-sweet chocolate chips, dark chocolate chips, chocolate chunks | milk?, soy?
   - | 19080 | 1 tbsp=11, cup=168
 
 Chocolate with almonds | chocolate-bar | chocolate almonds | milk, soy?
@@ -177,6 +180,12 @@ Lollipop | lollipop | lolly
 
 Skittles | candy
   - | 19370 | 40 g, cup=205
+
+Candy floss | candy | cotton candy
+  - | ~19335 | 30 g
+
+Candy corn | candy | fondant | egg?
+  - | 19099 | 30 g
 
 Liquorice | candy | | gluten
   - | ~19106 | 30 g, piece=8
@@ -272,6 +281,9 @@ Macaron | cookie
 Fortune cookie | fortune-cookie | | gluten, milk?, egg?
   - | 18171 | 1 cookie=8
 
+Biscotti | cookie | | gluten, egg
+  - | 20081:48 + 19335:27 + 12061:17 + 01133:5 + 01145:3 | 1 piece=25
+
 Brownie * | chocolate-bar | chocolate brownie | gluten, egg, milk, tree_nuts?
   - | 18151 | 1 piece=56, large=56
 
@@ -341,6 +353,21 @@ Chocolate doughnut | doughnut | | gluten, egg, milk
 Churros | doughnut | | gluten, egg, milk
   - | ~36416 | 2 piece=30
 
+Baklava | pie
+  - | 18338:26 + 12155:27 + 01001:15 + 19296:16 + 19335:10 + 14411:6 | 1 piece=45
+
+Swiss roll | shortcake | snack cake | gluten, egg, milk
+  - | 18128 | 1 slice=40
+
+Trifle | shortcake | | gluten, egg, milk
+  - | 19168:38 + 18133:20 + 09316:15 + 19173:15 + 01053:12 | 1 serving=150
+
+Meringue | shortcake | pavlova
+  - | 19335:94 + 01173:6 | 1 piece=14
+
+Mochi | dango
+  - | 20054:34 + 19335:30 + 14411:36 | 2 piece=35
+
 Apple pie | pie | pie, fruit pie, apple tart | gluten, milk?, egg?
   - | 18301 | 1 slice=125
 
@@ -399,7 +426,10 @@ Sherbet | shaved-ice | | milk, egg?
 Ice lolly | shaved-ice | popsicle, ice pop
   - | 19283 | 1 piece=52
 
-Ice cream cone | soft-ice-cream | soft serve, soft serve ice cream | milk, gluten
+Soft-serve ice cream | soft-ice-cream | soft serve | milk, egg?
+  - | 19090 | 0.5 cup=172
+
+Ice cream cone | soft-ice-cream | | milk, gluten
   - | 21028 | 1 cone=120
 
 Ice cream bar | ice-cream | choc ice, magnum | milk, soy?
@@ -421,7 +451,7 @@ Crème brûlée | custard | panna cotta | milk
   - | 01053:70 + 01125:15 + 19335:15 | 1 pot=120
 
 Chocolate mousse | custard | mousse | milk, egg
-  - | 19182 | 1 pot=100, cup=404
+  - | 19182 | 1 pot=100, cup=200
 
 Chocolate pudding | custard | pudding | milk
   - | 19183 | 1 pot=110, cup=260

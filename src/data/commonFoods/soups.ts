@@ -45,7 +45,7 @@ Potato soup | pot-of-food | leek and potato soup, cream of potato soup | milk, g
   condensed | 06053 | 0.5 cup=250, can=298
 
 Broccoli cheese soup | pot-of-food | broccoli cheddar soup, broccoli and stilton soup, broccoli soup | milk, gluten
-  - | 06584 | 1 bowl=300, cup=245, can=303
+  - | 06584:50 + 01079:50 | 1 bowl=300, cup=245
 
 Butternut squash soup | pot-of-food | pumpkin soup, squash soup
   - | 11486:50 + 06700:39 + 11283:7 + 01050:3 + 04053:1 | 1 bowl=300, cup=245
@@ -82,6 +82,18 @@ Chicken tortilla soup | pot-of-food | tortilla soup
 
 Gazpacho | pot-of-food
   - | 11529:62 + 11205:18 + 11821:14 + 04053:3 + 02068:2.5 + 02047:0.5 | 1 bowl=300, cup=245
+
+Borscht | pot-of-food | beetroot soup
+  - | 11081:28 + 11110:14 + 11367:10 + 06008:44 + 01056:4 | 1 bowl=300, cup=245
+
+Seafood bisque | pot-of-food | lobster bisque, bisque | shellfish, milk, gluten
+  - | 06256 | 1 bowl=300, cup=245
+
+Fish soup | pot-of-food | fish stew, bouillabaisse, cioppino | shellfish?
+  - | 06174:52 + 15016:24 + 11531:22 + 04053:2 | 1 bowl=300, cup=245
+
+Pozole | pot-of-food | posole
+  - | 06194:48 + 20030:28 + 10081:18 + 11283:6 | 1 bowl=300, cup=245
 
 Miso soup | steaming-bowl | | fish?
   - | 14411:84 + 16112:6 + 16127:8 + 11669:2 | 1 bowl=240, cup=240

@@ -1,18 +1,22 @@
 // The notation is described in ./index.ts.
 export const VEGETABLES = `
 Potato * | potato | white potato, russet potato, yukon gold potato, baking potato
-  boiled | 11365 | 1 medium=170, small=125, large=300, cup=156, potato=136
-  raw | 11352 | 1 medium=170, small=125, large=300, cup=156, potato=369
-  canned | 11376 | 1 medium=170, small=125, large=300, cup=156, potato=35
+  boiled | 11365 | 1 medium=167, potato=136, cup=156, small=125, large=300
+  raw | 11352 | 1 medium=213, cup=150, potato=369, large=369, small=170
+  canned | 11376 | 1 cup=180, potato=35
 
 Baked potato * | potato | jacket potato
   - | 11674 | 1 medium=173, potato=299, large=299, small=138
 
-New potatoes | potato | baby potatoes, red potatoes, fingerling potatoes, salad potatoes
-  cooked | 11358 | 150 g, small=60, medium=170, cup=150, large=299
-  raw | 11355 | 150 g, small=60, medium=170, cup=150, large=369
+Red potato | potato
+  cooked | 11358 | 1 medium=173, cup=150, potato=299, large=299, small=138
+  raw | 11355 | 1 medium=213, cup=150, potato=369, large=369, small=170
 
-Mashed potato * | potato | mash
+New potatoes | potato | baby potatoes, fingerling potatoes, salad potatoes
+  cooked | ~11358 | 3 medium=55, small=35, cup=150
+  raw | ~11355 | 3 medium=55, small=35, cup=150
+
+Mashed potato * | potato | mash | milk
   - | 11934 | 1 cup=210
 
 Roast potatoes | potato | roasted potatoes, home fries, fried potatoes, sauteed potatoes, breakfast potatoes
@@ -28,10 +32,10 @@ Potato wedges | french-fries | wedges, steak fries
   - | 11412 | 130 g, strip=13.3
 
 Hash browns | potato | hash brown potatoes
-  cooked | 11391 | 2 patty=29, cup=156
-  frozen | 11390 | 2 patty=29, cup=156, package=340
+  cooked | 21026 | 1 patty=55, cup=156
+  frozen | 11390 | 1 patty=55, cup=156, package=340
 
-Tater tots | potato | potato puffs, potato croquettes
+Tater tots | potato | potato puffs, potato croquettes, croquettes
   - | 11399 | 1 cup=128
 
 Potato gratin | potato | dauphinoise potatoes, au gratin potatoes | milk, gluten?
@@ -46,14 +50,17 @@ Potato pancake | potato | latke, rosti | egg, gluten
 Potato salad | potato | | egg
   - | 11414 | 0.5 cup=250
 
+Potato skins | potato
+  - | 11364 | 2 piece=29, skin=58
+
 Instant potato flakes | potato | potato flakes, instant mashed potato flakes
   - | 11378 | 0.33 cup=60
 
 Sweet potato * | roasted-sweet-potato | kumara
   baked | 11508 | 1 medium=114, large=180, small=60, cup=200
-  boiled | 11510 | 1 medium=151, cup=328
-  raw | 11507 | 1 cup=133
-  canned | 11512 | 1 cup=200
+  boiled | 11510 | 1 medium=151, large=180, small=60, cup=328
+  raw | 11507 | 1 medium=130, large=180, small=60, cup=133
+  canned | 11512 | 1 medium=130, large=180, small=60, cup=200
 
 Sweet potato fries | french-fries | sweet potato wedges
   - | 31023 | 100 g, frie=4.2
@@ -69,6 +76,9 @@ Taro | roasted-sweet-potato
   cooked | 11519 | 1 cup=132
   raw | 11518 | 1 cup=104
 
+Fufu | roasted-sweet-potato | pounded yam
+  - | 11134:70 + 14411:30 | 1 cup=240
+
 Carrot * | carrot
   - | 11124 | 1 medium=61, cup=128, large=72, small=50, strip=7, slice=3
   cooked | 11125 | 0.5 cup=156, tbsp=9.7, carrot=46
@@ -83,10 +93,10 @@ Parsnip | carrot
   raw | 11298 | 0.5 cup=133, medium=110
 
 Beetroot | carrot | red beet, golden beet
-  cooked | 11081 | 0.5 cup=170
-  raw | 11080 | 0.5 cup=136
-  canned | 11084 | 0.5 cup=157, can=294, slice=8
-  pickled | 11609 | 0.5 cup=227
+  cooked | 11081 | 0.5 cup=170, medium=82
+  raw | 11080 | 0.5 cup=136, medium=82
+  canned | 11084 | 0.5 cup=157, medium=82, can=294, slice=8
+  pickled | 11609 | 0.5 cup=227, medium=82
 
 Turnip | carrot
   cooked | 11565 | 0.5 cup=156
@@ -100,18 +110,18 @@ Radish | carrot
   - | 11429 | 0.5 cup=116, large=9, medium=4.5, small=2, slice=1
 
 Daikon | carrot | mooli, daikon radish
-  - | 11430 | 100 g, cup=116
+  - | 11430 | 100 g, cup=116, medium=338
 
 Celeriac | carrot | celery root
-  cooked | 11142 | 0.5 cup=155
-  raw | 11141 | 0.5 cup=156
+  cooked | 11142 | 0.5 cup=155, medium=500
+  raw | 11141 | 0.5 cup=156, medium=500
 
 Jicama | carrot
   - | 11603 | 0.5 cup=120, large=1200, medium=659, small=365, slice=6
 
 Kohlrabi | carrot
-  cooked | 11242 | 0.5 cup=165
-  raw | 11241 | 0.5 cup=135, slice=16
+  cooked | 11242 | 0.5 cup=165, medium=200
+  raw | 11241 | 0.5 cup=135, medium=200, slice=16
 
 Jerusalem artichoke | carrot | sunchoke
   - | 11226 | 0.5 cup=150
@@ -155,10 +165,13 @@ Artichoke | broccoli | artichoke hearts, globe artichoke
   cooked | 11008 | 1 medium=120, cup=168, artichoke=120
   raw | 11007 | 1 medium=120, cup=168, artichoke=128, large=162
 
-Mixed vegetables * | broccoli | vegetables, stir-fry vegetables, vegetable medley
+Mixed vegetables * | broccoli | vegetables, vegetable medley
   cooked | 11584 | 1 cup=182
   frozen | 11583 | 1 cup=140, package=288
   canned | 11581 | 1 cup=163
+
+Wok vegetable mix | broccoli | stir-fry vegetables, stir-fry vegetable mix
+  - | 11090:35 + 11821:25 + 11300:20 + 11124:20 | 1 cup=110, bag=400
 
 Roasted vegetables | broccoli | grilled vegetables, mediterranean vegetables
   - | 11478:30 + 11823:25 + 11283:20 + 11125:20 + 04053:5 | 1 cup=160
@@ -219,7 +232,7 @@ Napa cabbage | leafy-green | chinese cabbage, chinese leaf
   cooked | 11120 | 1 cup=119, head=800, leaf=14
   raw | 11119 | 1 cup=76, head=800
 
-Pak choi | leafy-green | bok choy, bok choi, baby bok choy
+Pak choi | leafy-green | bok choy, bok choi, tatsoi, choy sum, baby bok choy
   cooked | 11117 | 1 cup=170
   raw | 11116 | 1 cup=70, leaf=14, head=840
 
@@ -231,7 +244,7 @@ Collard greens | leafy-green | collards, spring greens, greens, leafy greens
   cooked | 11162 | 1 cup=190, bunch=300
   raw | 11161 | 1 cup=36, bunch=300
 
-Mustard greens | leafy-green
+Mustard greens | leafy-green | mizuna
   cooked | 11271 | 1 cup=140
   raw | 11270 | 1 cup=56
 
@@ -271,6 +284,9 @@ Kimchi | jar | | fish?, shellfish?
 Seaweed | leafy-green | wakame, kelp
   - | 11669 | 2 tbsp=5
 
+Nori | leafy-green | dried seaweed, nori sheet, seaweed snack
+  - | ~11667 | 1 sheet=2.5
+
 Grape leaves | leafy-green | vine leaves
   - | 11975 | 3 leaf=4
 
@@ -278,7 +294,7 @@ Nopales | leafy-green | cactus
   cooked | 11964 | 1 cup=149
   raw | 11963 | 1 cup=86
 
-Mixed salad leaves * | green-salad | mixed greens, salad greens, spring mix, mesclun, salad leaves, salad mix, mixed salad greens
+Mixed salad leaves * | green-salad | mixed greens, salad greens, spring mix, mesclun, mesclun mix, baby greens, salad leaves, salad mix, mixed salad greens
   - | 11251:35 + 11257:30 + 11457:20 + 11959:15 | 2 cup=36, handful=25, bag=140
 
 Garden salad * | green-salad | salad, side salad, green salad, mixed salad, tossed salad, house salad
@@ -303,7 +319,7 @@ Plum tomato | tomato | roma tomato
 Green tomato | tomato
   - | 11527 | 1 medium=123, large=182, small=91, cup=180, slice=20
 
-Tinned tomatoes | canned-food | can tomatoes, tomatoes in juice
+Tinned tomatoes | canned-food | can tomatoes, tomatoes in juice, canned plum tomatoes
   - | 11531 | 0.5 cup=240, can=411, tbsp=15, large=164, medium=111, small=82
 
 Crushed tomatoes | canned-food
@@ -325,8 +341,8 @@ Tomato sauce | canned-food
   - | 11549 | 0.5 cup=245, can=227
 
 Sun-dried tomatoes | tomato | sundried tomatoes, dried tomatoes
-  - | 11955 | 0.25 cup=54
-  in oil | 11956 | 0.25 cup=110
+  - | 11955 | 0.25 cup=54, piece=2
+  in oil | 11956 | 0.25 cup=110, piece=3
 
 Tomatillo | tomato
   - | 11954 | 1 medium=34, cup=132
@@ -381,7 +397,7 @@ Roasted red peppers | bell-pepper | jarred peppers
 Pimento | bell-pepper | pimiento
   - | 11943 | 1 tbsp=12, cup=192, slice=1
 
-Red chilli | hot-pepper | chilli, chilli pepper, hot pepper, red chilli pepper, habanero, scotch bonnet, bird's eye chilli
+Red chilli | hot-pepper | chilli, chilli pepper, hot pepper, red chilli pepper, habanero, habanero pepper, scotch bonnet, scotch bonnet pepper, bird's eye chilli
   raw | 11819 | 1 pepper=15, cup=150
 
 Green chilli | hot-pepper | green chilli pepper, poblano, poblano pepper, anaheim pepper
@@ -398,8 +414,11 @@ Serrano pepper | hot-pepper | serrano, serrano chilli
 Banana pepper | hot-pepper | pepperoncini
   - | 11976 | 1 medium=46, small=33, large=75, cup=124
 
-Dried chilli | hot-pepper | ancho chilli, guajillo chilli, ancho
+Ancho chilli | hot-pepper | guajillo chilli, ancho, dried ancho chilli
   - | 11978 | 1 pepper=17
+
+Dried chilli | hot-pepper | dried red chilli, dried chilli pepper
+  - | 11962 | 1 pepper=0.5, cup=37
 
 Chipotle in adobo | hot-pepper | chipotle, chipotle pepper, chipotle chilli, chipotle paste
   - | ~11632 | 1 tbsp=15, cup=136
@@ -416,7 +435,7 @@ Yellow squash | cucumber | summer squash, squash, crookneck squash
   raw | 11641 | 1 cup=113, large=323, medium=196, small=118, slice=9.9
 
 Dill pickle | cucumber | pickle, gherkin, cornichon, pickled cucumber
-  - | 11937 | 1 spear=35, large=135, cup=143, slice=7
+  - | 11937 | 1 spear=35, medium=65, large=135, cup=143, slice=7
 
 Sweet pickle | cucumber | bread and butter pickles
   - | 11940 | 30 g, cup=160, large=35, small=15, spear=20
@@ -430,8 +449,8 @@ Bitter melon | cucumber | bitter gourd, karela
   raw | 11024 | 1 cup=93
 
 Okra | cucumber | bhindi
-  cooked | 11279 | 1 cup=160
-  raw | 11278 | 1 cup=100
+  cooked | 11279 | 1 cup=160, pod=12
+  raw | 11278 | 1 cup=100, pod=12
 
 Aubergine | eggplant | brinjal
   cooked | 11210 | 1 cup=99, medium=458
@@ -454,8 +473,8 @@ Winter squash | jack-o-lantern | kabocha, kabocha squash, delicata squash
   raw | 11643 | 1 cup=116, medium=800
 
 Pumpkin | jack-o-lantern
-  cooked | 11423 | 1 cup=245
-  raw | 11422 | 1 cup=116
+  cooked | 11423 | 1 cup=245, medium=1500
+  raw | 11422 | 1 cup=116, medium=1500
 
 Pumpkin purée | jack-o-lantern | canned pumpkin, can pumpkin, solid pack pumpkin
   - | 11424 | 0.5 cup=245, can=425
@@ -525,7 +544,7 @@ Mushrooms * | brown-mushroom | button mushrooms, white mushrooms
   canned | 11264 | 0.5 cup=156, can=132, large=16, medium=12, small=7, slice=4
 
 Chestnut mushrooms | brown-mushroom | cremini mushrooms, crimini mushrooms, baby bella mushrooms
-  - | 11266 | 0.5 cup=87
+  - | 11266 | 0.5 cup=87, medium=20
 
 Portobello mushroom | brown-mushroom | portobello, portabella mushroom
   grilled | 11243 | 1 piece=84, cup=121

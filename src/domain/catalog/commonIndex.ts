@@ -10,14 +10,19 @@ export interface Alias {
   entryIndex: number;
   text: string;
   terms: string[];
+  /** Whether the entry's name has every term: true for "rice" in "White rice". */
+  isPartOfName: boolean;
 }
 
 export const getAliasesByTerm = createLazyGetter((): ReadonlyMap<string, readonly Alias[]> => {
   const aliasesByTerm = new Map<string, Alias[]>();
   listCommonEntries().forEach((entry, entryIndex) => {
+    const nameTerms = extractTerms(entry.name);
     for (const text of [entry.name, ...entry.synonyms]) {
-      const alias = { entry, entryIndex, text, terms: extractTerms(text) };
-      for (const term of alias.terms) {
+      const terms = text === entry.name ? nameTerms : extractTerms(text);
+      const isPartOfName = terms.every(term => nameTerms.includes(term));
+      const alias = { entry, entryIndex, text, terms, isPartOfName };
+      for (const term of terms) {
         const aliases = aliasesByTerm.get(term) ?? [];
         aliases.push(alias);
         aliasesByTerm.set(term, aliases);

@@ -27,3 +27,9 @@ export interface Food {
   ingredientsText?: string;
   isCommon: boolean;
 }
+
+export interface ScoredFood {
+  food: Food;
+  /** From 0 to 1; exactly 1 only for the name or a synonym of a common food. */
+  score: number;
+}

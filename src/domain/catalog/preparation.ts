@@ -12,7 +12,7 @@ const TERMS_BY_PREPARATION: readonly (readonly [Preparation, string])[] = [
   [
     'cooked',
     'cooked baked barbecued blackened boiled braised broiled chargrilled charred grilled ' +
-      'microwaved poached roast roasted seared simmered steamed stewed wilted',
+      'microwaved poached roasted seared simmered steamed stewed wilted',
   ],
 ];
 
@@ -42,6 +42,7 @@ const RECIPE_DEFAULT_LABELS: ReadonlySet<string> = new Set(['raw', 'dry', 'conde
 const PATTERN_BY_LABEL: ReadonlyMap<string, RegExp> = new Map([
   ['low-fat', /\b(?:light|(?:lower|reduced|less) fat)\b/],
   ['reduced-fat', /\b(?:light|(?:low|lower|less) fat)\b/],
+  ['fat-free', /\bskim\b/],
   ['low-sodium', /\b(?:unsalted|(?:low|lower|reduced|less|no) (?:added )?(?:sodium|salt))\b/],
 ]);
 

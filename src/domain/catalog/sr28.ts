@@ -1,6 +1,8 @@
 // Reads the output of scripts/generate/foods.ts. A row is decoded only when it is requested.
 import { FOOD_GROUP_ILLUSTRATIONS } from '../../data/foodGroupIllustrations';
+import { SR28_CATEGORY_PATTERN } from '../../data/foodWords';
 import { SR28_DESCRIPTIONS, SR28_POSTINGS, SR28_VALUES } from '../../data/generated/foods';
+import { DEFAULT_FOOD_ILLUSTRATION } from '../common/illustration';
 import { createLazyGetter } from '../common/lazy';
 import { LABEL_NUTRIENT_KEYS, MICRO_KEYS, type Nutrients } from '../nutrition/nutrients';
 
@@ -52,8 +54,13 @@ function parseNutrients(text: string): Nutrients {
   };
 }
 
-export function getSr28Description(rowIndex: number): string {
+function getSr28Description(rowIndex: number): string {
   return getDescriptionLines()[rowIndex]?.slice(ID_LENGTH) ?? '';
+}
+
+/** Returns the description without a leading category: "turbot, raw" for "Fish, turbot, raw". */
+export function getSr28Name(rowIndex: number): string {
+  return getSr28Description(rowIndex).replace(SR28_CATEGORY_PATTERN, '');
 }
 
 export function getSr28Id(rowIndex: number): string {
@@ -70,7 +77,7 @@ function decodeRow(rowIndex: number): Food {
     description,
     per100g: parseNutrients(amounts),
     refusePercent: Number(refusePercent),
-    illustration: FOOD_GROUP_ILLUSTRATIONS[groupCode] ?? 'fork-and-knife-with-plate',
+    illustration: FOOD_GROUP_ILLUSTRATIONS[groupCode] ?? DEFAULT_FOOD_ILLUSTRATION,
     allergens: [],
     isCommon: false,
     ...parsePortions(portions),
