@@ -6,6 +6,7 @@ import { swipeElement } from './support/gestures';
 import { clickButton, clickControl, openPreview, reloadPreview } from './support/preview';
 
 const SWIPE_DISTANCE = 160;
+const LONG_PRESS_DURATION_MS = 1000;
 
 async function openLogTab(page: Page, now = NOW) {
   await openPreview(page, { now, data: { diary: { foods: [buildEntry()] } } });
@@ -34,6 +35,15 @@ test('a swipe and Edit open the entry detail', async ({ page }) => {
   await clickButton(page, 'Edit');
 
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('White rice');
+});
+
+test('a long press reveals the actions of a row', async ({ page }) => {
+  await openLogTab(page);
+
+  await getEntryRow(page).click({ delay: LONG_PRESS_DURATION_MS });
+  await clickButton(page, 'Delete');
+
+  await expect(page.getByText('Deleted White rice')).toBeVisible();
 });
 
 test('a swipe to the right on the week strip selects the previous week', async ({ page }) => {

@@ -11,10 +11,11 @@ import {
   TOMORROW,
   YESTERDAY,
 } from '../../dev/sampleData/builders';
+import { buildSampleFast } from '../../dev/sampleData/fasts';
 import type { StoredData } from '../../dev/sampleData/storedData';
 import { resolveTypedMeal } from '../../src/domain/ingredients/typedMeal';
 import { swipeElement } from '../support/gestures';
-import { clickButton, navigateTo } from '../support/preview';
+import { clickButton, mockFunction, navigateTo } from '../support/preview';
 import { defineScenes, type Scene } from '../support/scenes';
 
 function resolveItems(mealText: string) {
@@ -73,24 +74,37 @@ const stressData: StoredData = {
 const route: Scene['route'] = ['Tabs', { screen: 'Log' }];
 const logTab = { data, route };
 
+async function clickButtons(page: Page, buttonNames: (string | RegExp)[]) {
+  for (const name of buttonNames) {
+    await clickButton(page, name);
+  }
+}
+
 function buildButtonScene(...buttonNames: (string | RegExp)[]): Scene {
-  return {
-    ...logTab,
-    async prepare(page) {
-      for (const name of buttonNames) {
-        await clickButton(page, name);
-      }
-    },
-  };
+  return { ...logTab, prepare: page => clickButtons(page, buttonNames) };
 }
 
 /** Views a date whose month file fails to read, or never finishes reading. */
 async function viewUnreadableMonth(page: Page, outcome: 'rejected' | 'pending') {
   await page.evaluate(isRejected => {
-    window.previewDriver.services.fileSystem.hasPath = () =>
-      new Promise((_resolve, reject) => isRejected && reject(new Error('EIO')));
+    const { fileSystem } = window.previewDriver.services;
+    const { hasPath } = fileSystem;
+    fileSystem.hasPath = path =>
+      path.includes('2026-06')
+        ? new Promise((_resolve, reject) => isRejected && reject(new Error('EIO')))
+        : hasPath(path);
   }, outcome === 'rejected');
   await navigateTo(page, 'Tabs', { screen: 'Log', params: { date: '2026-06-10' } });
+}
+
+async function openPhotoEntry(page: Page) {
+  const assessment = { benefits: [], sideEffects: [], goalFit: '', allergensDetected: [] };
+  await mockFunction(page, 'analyseMeal', {
+    json: { ...assessment, items: lunchItems, confidence: 0.72 },
+  });
+  await navigateTo(page, 'PhotoCapture', { date: TODAY });
+  await clickButtons(page, ['Take a photo', 'Analyse', 'Save to lunch', /3 items/]);
+  await page.getByText('Photo analysis').hover();
 }
 
 defineScenes('diary', {
@@ -101,6 +115,11 @@ defineScenes('diary', {
     ...logTab,
     prepare: page => swipeElement(page.getByRole('button', { name: /^Banana/ }), -160),
   },
+  pastFast: {
+    now: '2027-01-20T09:00:00',
+    data: { ...data, slices: { fasts: { fasts: [buildSampleFast('daniel')] } } },
+    route: ['Tabs', { screen: 'Log', params: { date: TODAY } }],
+  },
   future: { data, route: ['Tabs', { screen: 'Log', params: { date: TOMORROW } }] },
   loading: { ...logTab, prepare: page => viewUnreadableMonth(page, 'pending') },
   failed: { ...logTab, prepare: page => viewUnreadableMonth(page, 'rejected') },
@@ -109,6 +128,11 @@ defineScenes('diary', {
   copyAllergen: buildButtonScene('Copy lunch', 'Copy to Lunch · Today'),
   copyDay: buildButtonScene('Copy this day’s meals'),
   entry: { data, stressData, route: ['EntryDetail', { date: TODAY, entryId: 'lunch' }] },
+  entryPhoto: {
+    data: { slices: { analysis: { hasConsent: true } } },
+    route,
+    prepare: openPhotoEntry,
+  },
   entryMissing: { data, route: ['EntryDetail', { date: TODAY, entryId: 'deleted' }] },
   nutrients: { data, stressData, route: ['DayNutrients', { date: TODAY }] },
   nutrientsEmpty: { data: {}, route: ['DayNutrients', { date: TODAY }] },

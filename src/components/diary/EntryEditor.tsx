@@ -74,6 +74,7 @@ export function EntryEditor({ entry }: { entry: FoodEntry }): ReactElement {
       {isAnalysed && entry.photoUri !== undefined && (
         <EntryPhotoCard
           photoUri={entry.photoUri}
+          hasUnsavedChanges={hasChanges}
           reference={{ date: entry.date, entryId: entry.id }}
         />
       )}

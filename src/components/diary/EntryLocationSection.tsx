@@ -7,10 +7,9 @@ import { useDateLabel } from '../../hooks/calendar/useDateLabel';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/device/deviceSlice';
 import { CalendarSheet } from '../calendar/CalendarSheet';
+import { LinkRow } from '../common/LinkRow';
 import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { IconTile } from '../common/Tile';
 
 import { CopyEntriesSheet } from './CopyEntriesSheet';
 import { MealSlotControl } from './MealSlotControl';
@@ -32,19 +31,13 @@ export function EntryLocationSection({ entry, onEdit }: EntryLocationSectionProp
     <Section title={t('entry.when')}>
       <MealSlotControl slot={entry.slot} onChange={slot => onEdit({ slot })} />
       <ListCard>
-        <ListRow
-          leading={<IconTile name="calendar-blank" />}
+        <LinkRow
+          icon="calendar-blank"
           title={formatDateLabel(entry.date)}
           subtitle={t('entry.moveToDay')}
-          hasChevron
           onPress={() => setOpenSheet('move')}
         />
-        <ListRow
-          leading={<IconTile name="content-copy" />}
-          title={t('copy.entry')}
-          hasChevron
-          onPress={() => setOpenSheet('copy')}
-        />
+        <LinkRow icon="content-copy" title={t('copy.entry')} onPress={() => setOpenSheet('copy')} />
       </ListCard>
       {openSheet === 'move' && (
         <CalendarSheet

@@ -12,9 +12,15 @@ import { ListRow } from '../common/ListRow';
 interface EntryPhotoCardProps {
   photoUri: string;
   reference: EntryReference;
+  /** Disables the link, because the analysis screen edits the stored entry. */
+  hasUnsavedChanges: boolean;
 }
 
-export function EntryPhotoCard({ photoUri, reference }: EntryPhotoCardProps): ReactElement {
+export function EntryPhotoCard({
+  photoUri,
+  reference,
+  hasUnsavedChanges,
+}: EntryPhotoCardProps): ReactElement {
   const { t } = useTranslation('diary');
   const styles = useStyles();
   const navigator = useNavigator();
@@ -30,7 +36,8 @@ export function EntryPhotoCard({ photoUri, reference }: EntryPhotoCardProps): Re
       />
       <ListRow
         title={t('entry.analysis')}
-        subtitle={t('entry.analysisHint')}
+        subtitle={t(hasUnsavedChanges ? 'entry.analysisNeedsSave' : 'entry.analysisHint')}
+        disabled={hasUnsavedChanges}
         hasChevron
         onPress={() => navigator.navigate('AnalysisResult', reference)}
       />

@@ -28,7 +28,7 @@ export function PreviousMealRow({ slot, entries, onRepeat }: PreviousMealRowProp
           {t('copy.previousMeal', { kcal: formatKcal(sumSavedNutrients(entries).kcal) })}
         </AppText>
         <AppText variant="caption" tone="textMuted" numberOfLines={2}>
-          {entries.map(entry => entry.name).join(', ')}
+          {entries.map(entry => entry.name).join(' · ')}
         </AppText>
       </Column>
       <Button

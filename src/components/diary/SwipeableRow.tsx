@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -17,7 +17,10 @@ const ROW_ACTIONS = [
   { name: 'delete', icon: 'trash-can-outline', background: 'dangerFill' },
 ] as const;
 
-type RowProps = Pick<TouchableProps, 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'>;
+type RowProps = Pick<
+  TouchableProps,
+  'onPress' | 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
 
 interface SwipeableRowProps {
   onEdit: () => void;
@@ -26,14 +29,21 @@ interface SwipeableRowProps {
   children: (rowProps: RowProps) => ReactElement;
 }
 
-/** Reveals Edit and Delete after a swipe to the left. */
+/** Reveals Edit and Delete after a swipe to the left or a long press. */
 export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [openingGesture, setOpeningGesture] = useState<'swipe' | 'longPress'>();
+  const isOpen = openingGesture !== undefined;
   const deleteRow = useAsyncAction(onDelete);
+
+  useEffect(() => {
+    if (openingGesture === 'longPress') {
+      swipeableRef.current?.openRight();
+    }
+  }, [openingGesture]);
 
   function runAction(actionName: string): void {
     if (actionName === 'delete') {
@@ -77,12 +87,13 @@ export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps):
       overshootRight={false}
       childrenContainerStyle={styles.content}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setOpeningGesture('swipe')}
+      onSwipeableClose={() => setOpeningGesture(undefined)}
     >
       {children({
         // The release that ends a swipe is not a press.
         onPress: () => !isOpen && onEdit(),
+        onLongPress: () => setOpeningGesture('longPress'),
         accessibilityActions: ROW_ACTIONS.map(({ name }) => ({
           name,
           label: t(`actions.${name}`),

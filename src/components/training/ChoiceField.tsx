@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { AppText } from '../common/AppText';
+import { FieldLabel } from '../common/FieldLabel';
 import { Column } from '../common/Layout';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -15,9 +16,7 @@ export function ChoiceField<Value extends string>({
 }: ChoiceFieldProps<Value>): ReactElement {
   return (
     <Column gap="xs">
-      <AppText variant="caption" weight="semibold" tone="textMuted">
-        {controlProps.label}
-      </AppText>
+      <FieldLabel>{controlProps.label}</FieldLabel>
       <SegmentedControl {...controlProps} />
       {hint !== undefined && (
         <AppText variant="caption" tone="textMuted">

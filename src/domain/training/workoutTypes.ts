@@ -18,7 +18,7 @@ export const COMMON_WORKOUT_TYPES = [
 ] as const;
 
 const MAX_RECENT_WORKOUT_COUNT = 6;
-const MAX_SUGGESTION_COUNT = 9;
+const MAX_SUGGESTION_COUNT = 8;
 
 /** The first matching pattern selects the illustration. */
 const ILLUSTRATION_PATTERNS: readonly [RegExp, IllustrationName][] = [

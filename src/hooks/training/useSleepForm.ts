@@ -24,6 +24,10 @@ export function useSleepForm(entry: Sleep | undefined): UseFormReturn<SleepField
       minutes: buildOptionalNumberField({ ...MINUTES_RANGE, unit: t('common:units.min') }),
       quality: z.enum(SLEEP_QUALITIES),
     })
+    .refine(({ hours = 0, minutes = 0 }) => Number.isInteger(hours) || minutes === 0, {
+      path: ['hours'],
+      message: t('sleep.ambiguousDuration'),
+    })
     .transform(({ hours = 0, minutes = 0, quality }) => ({
       minutes: Math.round(hours * minutesInHour + minutes),
       quality,

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildEntry,
   buildItem,
+  buildSleepEntry,
   buildWaterEntry,
   buildWeightEntry,
   buildWorkout,
@@ -302,6 +303,16 @@ describe('water, training and rest', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Enter a time from 1 minute to 24 hours.')).toBeOnTheScreen();
+  });
+
+  test('asks for whole hours when 7.5 hours are typed beside 30 minutes', async () => {
+    await openLogTab({ diary: { sleep: [buildSleepEntry({ minutes: 390 })] } });
+
+    await pressButton(/^Sleep/);
+    await enterText('Hours', '7.5');
+    await pressButton('Save');
+
+    expect(screen.getByText('Use whole hours, or clear the minutes.')).toBeOnTheScreen();
   });
 
   test('stores kilograms in the profile when a weight is typed in pounds', async () => {
