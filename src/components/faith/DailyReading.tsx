@@ -20,7 +20,7 @@ export function DailyReading({ date }: { date: LocalDate }): ReactElement {
         <AppText variant="subheading" weight="italic" tone="onSummary">
           {passage.text}
         </AppText>
-        <AppText variant="label" tone="onSummaryCalories">
+        <AppText variant="label" tone="gold">
           {passage.reference}
         </AppText>
       </SummaryCard>

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { Passage } from '../../domain/faith/passage';
 import { createStylesHook } from '../../hooks/useTheme';
-import { AppText } from '../common/AppText';
-import { Column } from '../common/Layout';
+
+import { PassageText } from './PassageText';
 
 export function PassageQuote({ passage }: { passage: Passage }): ReactElement {
   const styles = useStyles();
   return (
-    <Column accessible gap="xs" style={styles.quote}>
-      <AppText weight="italic">{passage.text}</AppText>
-      <AppText variant="caption" weight="semibold" tone="action">
-        {passage.reference}
-      </AppText>
-    </Column>
+    <View style={styles.quote}>
+      <PassageText passage={passage} />
+    </View>
   );
 }
 

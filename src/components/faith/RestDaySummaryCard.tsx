@@ -13,6 +13,8 @@ import { SummaryCard } from '../common/Card';
 import { Illustration } from '../common/Illustration';
 import { Column, Row } from '../common/Layout';
 
+import { PassageText } from './PassageText';
+
 export function RestDaySummaryCard(): ReactElement {
   const { t } = useTranslation(['faith', 'common']);
   const { formatDate } = useFormatters();
@@ -38,14 +40,7 @@ export function RestDaySummaryCard(): ReactElement {
           </AppText>
         </Column>
       </Row>
-      <Column accessible gap="xs">
-        <AppText weight="italic" tone="onSummary">
-          {passage.text}
-        </AppText>
-        <AppText variant="caption" weight="semibold" tone="onSummaryCalories">
-          {passage.reference}
-        </AppText>
-      </Column>
+      <PassageText passage={passage} isOnDarkSurface />
     </SummaryCard>
   );
 }

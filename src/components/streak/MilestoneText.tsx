@@ -11,6 +11,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectProfile } from '../../store/profile/profileSlice';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
+import { PassageText } from '../faith/PassageText';
 
 import { easeInterval } from './easeInterval';
 
@@ -41,14 +42,7 @@ export function MilestoneText({ milestone, entrance }: MilestoneTextProps): Reac
           {nextMilestone && t('nextMilestone', { dayCount: nextMilestone })}
         </AppText>
       </Column>
-      <Column accessible gap="xs">
-        <AppText weight="italic" tone="onBrand" align="center">
-          {passage.text}
-        </AppText>
-        <AppText variant="caption" weight="semibold" tone="gold" align="center">
-          {passage.reference}
-        </AppText>
-      </Column>
+      <PassageText passage={passage} align="center" isOnDarkSurface />
     </Animated.View>
   );
 }
