@@ -4,7 +4,6 @@ import type { PlanRecipe } from '../planRecipe';
 /** Outweighs every other penalty, so a limit is exceeded only when no candidate is within it. */
 const LIMIT_PENALTY = 100_000;
 const ADJACENT_DAY_PENALTY = 1.5;
-const SAME_DAY_FOOD_PENALTY = 0.7;
 
 interface RepeatRule {
   maxCookCount: number;
@@ -12,10 +11,22 @@ interface RepeatRule {
   recipePenalty: number;
   /** Added for each other dish that has the same main food. */
   foodPenalty: number;
+  /** Replaces `foodPenalty` when that dish is on the same or an adjacent day. */
+  nearbyFoodPenalty: number;
 }
 
-const MAIN_MEAL_RULE: RepeatRule = { maxCookCount: 2, recipePenalty: 10, foodPenalty: 0.8 };
-const SMALL_MEAL_RULE: RepeatRule = { maxCookCount: 3, recipePenalty: 0.6, foodPenalty: 0.2 };
+const MAIN_MEAL_RULE: RepeatRule = {
+  maxCookCount: 2,
+  recipePenalty: 10,
+  foodPenalty: 0.6,
+  nearbyFoodPenalty: 2,
+};
+const SMALL_MEAL_RULE: RepeatRule = {
+  maxCookCount: 3,
+  recipePenalty: 0.6,
+  foodPenalty: 0.15,
+  nearbyFoodPenalty: 0.5,
+};
 const REPEAT_RULES: Record<MealSlot, RepeatRule> = {
   breakfast: SMALL_MEAL_RULE,
   lunch: MAIN_MEAL_RULE,
@@ -61,11 +72,9 @@ export class VarietyTracker {
       ? this.calculateRepeatPenalty(recipeDayIndexes, rule, dayIndex)
       : 0;
     for (const food of mainFoods) {
-      const dayIndexes = this.dayIndexesByFood.get(food);
-      if (dayIndexes) {
-        penalty +=
-          rule.foodPenalty * dayIndexes.length +
-          (dayIndexes.includes(dayIndex) ? SAME_DAY_FOOD_PENALTY : 0);
+      for (const otherDayIndex of this.dayIndexesByFood.get(food) ?? []) {
+        const isNearby = Math.abs(otherDayIndex - dayIndex) <= 1;
+        penalty += isNearby ? rule.nearbyFoodPenalty : rule.foodPenalty;
       }
     }
     return penalty;

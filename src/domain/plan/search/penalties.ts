@@ -8,7 +8,7 @@ import type { PlanNutrients, PlanRecipe } from '../planRecipe';
 
 // Penalties share one scale, on which 1 is about the cost of a noticeable but acceptable flaw.
 const KCAL_ERROR_WEIGHT = 250;
-const PROTEIN_DEFICIT_WEIGHT = 150;
+const PROTEIN_DEFICIT_WEIGHT = 250;
 const PROTEIN_EXCESS_WEIGHT = 3;
 const MAX_PROTEIN_TARGET_RATIO = 1.5;
 const PRODUCE_DEFICIT_WEIGHT = 30;
