@@ -42,6 +42,12 @@ async function requestAnalysis(page: Page) {
   await clickButton(page, 'Analyse');
 }
 
+async function estimateOnDevice(page: Page) {
+  await requestAnalysis(page);
+  await clickButton(page, 'Not now');
+  await clickButton(page, 'Estimate on this phone');
+}
+
 defineScenes('recipeImport', {
   start: BASE,
   userRecipes: WITH_RECIPE,
@@ -91,10 +97,14 @@ defineScenes('recipeImport', {
   result: {
     ...BASE,
     data: { profile: { allergies: ['peanut'] } },
+    prepare: estimateOnDevice,
+  },
+  resultLeftOut: {
+    ...BASE,
+    data: {},
     async prepare(page) {
-      await requestAnalysis(page);
-      await clickButton(page, 'Not now');
-      await clickButton(page, 'Estimate on this phone');
+      await estimateOnDevice(page);
+      await clickButton(page, /^Leave out/);
     },
   },
   saved: SAVED,

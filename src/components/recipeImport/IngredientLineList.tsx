@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { parseIngredientLine } from '../../domain/ingredients/parseLine';
+import { formatFractions } from '../../domain/recipeImport/recipeDraft';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
@@ -18,7 +19,7 @@ export const IngredientLineList = memo(function IngredientLineList({
       {lines.map(parseIngredientLine).map(({ measure, name }, index) => (
         <Row key={index} accessible gap="md" align="flex-start" style={styles.row}>
           <AppText weight="semibold" tone="action" style={styles.measure}>
-            {measure}
+            {formatFractions(measure)}
           </AppText>
           <AppText fill>{name}</AppText>
         </Row>

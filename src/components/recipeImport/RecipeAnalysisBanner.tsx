@@ -5,12 +5,12 @@ import type { RecipeAnalysis } from '../../hooks/recipeImport/useRecipeAnalysis'
 import { Banner } from '../common/Banner';
 
 export function RecipeAnalysisBanner({
-  analysis: { isOnline, error },
+  analysis: { needsConnection, error },
 }: {
   analysis: RecipeAnalysis;
 }): ReactElement | null {
   const { t } = useTranslation(['recipeImport', 'common']);
-  if (!isOnline) {
+  if (needsConnection) {
     return (
       <Banner
         icon="cloud-off-outline"

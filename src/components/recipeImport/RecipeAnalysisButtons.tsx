@@ -6,8 +6,9 @@ import { Button } from '../common/Button';
 
 export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }): ReactElement {
   const { t } = useTranslation(['recipeImport', 'common']);
-  const { isOnline, isAnalysing, error, consentStatus, analyse, estimateOnDevice } = analysis;
-  if (isOnline && !error && consentStatus !== 'declined') {
+  const { needsConnection, isAnalysing, error, consentStatus, analyse, estimateOnDevice } =
+    analysis;
+  if (!needsConnection && !error && consentStatus !== 'declined') {
     return (
       <Button
         fill
@@ -19,7 +20,7 @@ export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }
   }
   return (
     <>
-      {isOnline && (
+      {!needsConnection && (
         <Button
           fill
           variant="secondary"

@@ -31,7 +31,7 @@ const IGNORED_UNIT_SPELLINGS =
 const DOZEN = 12;
 const NUMBER = String.raw`(?:\d+ \d+/\d+|\d+/\d+|\d*\.\d+|\d+)`;
 const COUNT_PATTERN = new RegExp(
-  String.raw`^(?!00)${NUMBER}(?:(?: ?- ?| to | or )${NUMBER})?(?= |,|\)|$)(?! ?(?:%|°|percent|degrees))`,
+  String.raw`^(?!00)${NUMBER}(?:(?: ?- ?| to | or )${NUMBER})?(?=[ ,;)]|$)(?! ?(?:%|°|percent|degrees))`,
 );
 const FILLER_PATTERN =
   /^(?:[ /+-]|(?:x|of|an?|plus|about|approximately|extra|very|small|sm|medium|med|large|lg|big|sized?|heaped|heaping|level|rounded|scant|generous|good|packed|piled|firmly|lightly|loosely|tightly|thick|thin|fat|whole|full|long|us|dry|fresh|thumb(?=-))\b\.?)/i;

@@ -111,6 +111,11 @@ function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undef
       isAssumed: true,
     };
   }
+  // "12 bread" counts slices.
+  const slice = food.defaultPortion?.label === 'slice' ? findMeasure(food, 'slice') : undefined;
+  if (slice && unit !== 'serving') {
+    return weighMeasure(quantity, slice, name.size);
+  }
   if (quantity > MAX_ASSUMED_SERVING_COUNT && unit !== 'serving') {
     return undefined;
   }

@@ -14,6 +14,11 @@ function isMeasuredFood(text: string, context: FoodContext): boolean {
   );
 }
 
+/** "1 cup" before "plus 2 tbsp flour" is incomplete, and so is a substitute: "or 1 cup water and 1 cube". */
+function isComplete(text: string): boolean {
+  return !/\bor \d/i.test(text) && parseIngredientLine(text).name !== '';
+}
+
 /** Splits a line that holds several ingredients, such as "2 eggs, 100 g flour and 1 cup milk". */
 export function splitAtAmounts(line: string, context: FoodContext): string[] {
   const parts: string[] = [];
@@ -22,9 +27,7 @@ export function splitAtAmounts(line: string, context: FoodContext): string[] {
     const part = line.slice(startIndex, separator.index);
     const nextIndex = separator.index + separator[0].length;
     const [nextPart = ''] = line.slice(nextIndex).split(SEPARATOR_PATTERN, 1);
-    // "1 cup plus 2 tbsp flour" is one amount, and "or 1 cup water and 1 cube" is a substitute.
-    const isComplete = !/\bor \d/i.test(part) && parseIngredientLine(part).name !== '';
-    if (isComplete && isMeasuredFood(nextPart, context)) {
+    if (isMeasuredFood(nextPart, context) && isComplete(part)) {
       parts.push(part);
       startIndex = nextIndex;
     }

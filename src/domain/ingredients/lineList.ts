@@ -3,11 +3,12 @@ import { parseIngredientLine } from './parseLine';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_BULLET_PATTERN = /[•▢☐□◦▪]/;
+const CODE_FENCE = '```';
 const MAX_AMOUNT_LENGTH = 24;
 const AMOUNT_REMAINDER_PATTERN = /^(?:small|medium|large|whole)?$/i;
 const HEADING_PATTERNS = [
   /^\D*:$/,
-  /^(?:for|to make) (?:the )?[^\d:]*$/i,
+  /^(?:for|to make) (?:the )?[^\d:,]*$/i,
   /^(?:[a-z]+ )?ingredients?(?: list| for .*| \(.*\))?$/i,
   /^(?:to (?:serve|garnish|decorate|finish)|the \w+|sauce|dressing|topping|filling|marinade|garnish|optional)s?$/i,
   // The header row of a table, and the scale and unit switches of a recipe site.
@@ -16,10 +17,13 @@ const HEADING_PATTERNS = [
 
 /** Splits pasted text at every kind of line break, and at bullets that lost theirs. */
 export function splitTextIntoLines(text: string): string[] {
-  return text.split(LINE_BREAK_PATTERN).flatMap(line => {
-    const parts = line.split(INLINE_BULLET_PATTERN).filter(part => part.trim() !== '');
-    return parts.length > 1 ? parts : [line];
-  });
+  return text
+    .split(LINE_BREAK_PATTERN)
+    .filter(line => !line.startsWith(CODE_FENCE))
+    .flatMap(line => {
+      const parts = line.split(INLINE_BULLET_PATTERN).filter(part => part.trim() !== '');
+      return parts.length > 1 ? parts : [line];
+    });
 }
 
 export function isHeading(line: string): boolean {

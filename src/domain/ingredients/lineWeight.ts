@@ -12,6 +12,8 @@ const SEASONING_TO_TASTE: Amount = { quantity: 0.25, unit: 'teaspoon' };
 const DIAMETER_PATTERN = /(\d+)[ -]?in(?:ch)?\b/i;
 /** Fits SR28's tortillas of 8, 10 and 12 inches (49, 72 and 117 g) within 8%. */
 const TORTILLA_GRAMS_PER_SQUARED_DIAMETER = 0.75;
+/** In "1 cup peas (about 1 lb)", a mass this far above the volume's is the weight before shelling. */
+const MAX_RESTATEMENT_RATIO = 2;
 
 function weighSum(amounts: Amount[], food: Food, name: NameParts): Weight | undefined {
   const weights = amounts.flatMap(amount => weighAmount(amount, food, name) ?? []);
@@ -49,6 +51,37 @@ function weighWithoutAmount(line: ParsedLine, food: Food, name: NameParts): Weig
   return name.size ? weighAmount({ quantity: 1 }, food, name) : weighServings(1, food);
 }
 
+/** Weighs "8 (6-inch) tortillas" by their diameter. */
+function weighTortillas(line: ParsedLine, amount: Amount, food: Food): Weight | undefined {
+  const diameterInches = Number(DIAMETER_PATTERN.exec(`${line.measure} ${line.name}`)?.[1]);
+  const grams = amount.quantity * diameterInches ** 2 * TORTILLA_GRAMS_PER_SQUARED_DIAMETER;
+  const isApplicable = !amount.unit && grams > 0 && /^tortillas/i.test(food.description);
+  return isApplicable ? { grams, isAssumed: false } : undefined;
+}
+
+/** Returns the total that `equivalent` states, or undefined when `estimate` is the better figure. */
+function selectStatedGrams(
+  amount: Amount,
+  equivalent: Equivalent,
+  statedGrams: number,
+  estimate: Weight | undefined,
+): number | undefined {
+  if (hasUnitType(amount, 'mass')) {
+    return undefined;
+  }
+  if (hasUnitType(amount, 'volume')) {
+    const isUntrimmed =
+      estimate?.isAssumed === false && statedGrams > estimate.grams * MAX_RESTATEMENT_RATIO;
+    return isStatedByMass(equivalent) && !isUntrimmed ? statedGrams : undefined;
+  }
+  const isMultiple = isPerUnit(equivalent, statedGrams, amount.quantity, estimate?.grams);
+  return isMultiple ? statedGrams * amount.quantity : statedGrams;
+}
+
+function isStatedByMass({ amounts }: Equivalent): boolean {
+  return amounts.some(amount => hasUnitType(amount, 'mass'));
+}
+
 /** Returns the edible weight of `food` that `line` describes, or undefined when it cannot be derived. */
 export function weighLine(line: ParsedLine, food: Food, context: FoodContext): Weight | undefined {
   const nameParts = splitName(line.name);
@@ -59,24 +92,13 @@ export function weighLine(line: ParsedLine, food: Food, context: FoodContext): W
     return weighWithoutAmount(line, food, name);
   }
 
-  const diameterInches = Number(DIAMETER_PATTERN.exec(`${line.measure} ${line.name}`)?.[1]);
-  if (!amount.unit && diameterInches > 0 && /^tortillas/i.test(food.description)) {
-    return {
-      grams: amount.quantity * diameterInches ** 2 * TORTILLA_GRAMS_PER_SQUARED_DIAMETER,
-      isAssumed: false,
-    };
-  }
-
   const edibleShare = calculateEdibleShare(line, name, food, context);
-  const estimate = weighSum(amounts, food, name);
+  const estimate = weighTortillas(line, amount, food) ?? weighSum(amounts, food, name);
   const stated = equivalent && weighSum(equivalent.amounts, food, name);
-  const isStatedByMass = equivalent?.amounts.some(other => hasUnitType(other, 'mass'));
-  const isVolume = hasUnitType(amount, 'volume');
-  if (stated && !hasUnitType(amount, 'mass') && (isStatedByMass || !isVolume)) {
-    const isMultiple =
-      !isVolume && isPerUnit(equivalent, stated.grams, amount.quantity, estimate?.grams);
-    const grams = stated.grams * (isMultiple ? amount.quantity : 1);
-    return { grams: grams * (isStatedByMass ? edibleShare : 1), isAssumed: stated.isAssumed };
+  const statedGrams = stated && selectStatedGrams(amount, equivalent, stated.grams, estimate);
+  if (stated && statedGrams !== undefined) {
+    const grams = statedGrams * (isStatedByMass(equivalent) ? edibleShare : 1);
+    return { grams, isAssumed: stated.isAssumed };
   }
 
   // The catalog's measures are already edible weights.

@@ -9,8 +9,9 @@ const MARKUP_REWRITES: readonly Rewrite[] = [
   [/&frac(\d)(\d);/g, ' $1/$2'],
   [/\[([^\][]{2,100})\]\(http[^()]*\)/g, '$1'],
   [/\p{Cf}|[®™]|\*\*|__/gu, ''],
+  [/\d\uFE0F?\u20E3/g, ' '],
   // The space keeps "1½" from becoming "11/2" under NFKC.
-  [/(\d)([¼-¾⅐-⅞])/g, '$1 $2'],
+  [/(\d)([¼-¾⅐-⅞¹²³])/g, '$1 $2'],
 ];
 
 const PUNCTUATION_REWRITES: readonly Rewrite[] = [
@@ -32,7 +33,7 @@ const NUMBERED_NAME_PATTERN =
   /^(half[ -](and|&|n)[ -]half|half[ -]fat|quarter[ -]pounder|(three|four|five|seven|[57])[ -]?(spice|bean|cheese|grain|up)\b(?!.*s$))/i;
 
 const NUMBER_WORD_REWRITES: readonly Rewrite[] = [
-  [/^(?:(?:about|approx\.?|approximately|around|roughly|up to|at least|optional:) |~ ?)/i, ''],
+  [/^(?:(?:about|approx\.?|approximately|around|roughly|up to|at least) |~ ?)/i, ''],
   [/^(?:some|a little|a bit of) /i, ''],
   [/^(?:an? )?(?:scant|generous|heaping|heaped) (?=\d)/i, ''],
   [/^(?:a )?couple (?:of )?/i, '2 '],
@@ -44,16 +45,18 @@ const NUMBER_WORD_REWRITES: readonly Rewrite[] = [
   [/^three[ -]quarters? (?:of )?(?:an? )?/i, '3/4 '],
   [/^an? /i, '1 '],
   ...NUMBER_WORDS.split(' ').map((word, index): Rewrite => [
-    new RegExp(`^(\\d+ (?:or|to) )?${word}(?: |$)`, 'i'),
-    `$01${index + 1} `,
+    new RegExp(`^(?<rangeStart>\\d+ (?:or|to) )?${word}(?: |$)`, 'i'),
+    `$<rangeStart>${index + 1} `,
   ]),
   [/^(\d+) (?:and|&) (?:a )?half /i, '$1 1/2 '],
 ];
 
 const NUMERAL_REWRITES: readonly Rewrite[] = [
+  // Spreadsheet columns: "200,g,flour" and "flour; 200; g".
+  [/(\d)[,;] ?(?=(?:k?g|m?l|oz|lbs?|cups?|tbsp|tsp|cans?|cloves?|slices?)(?:[,;]|$))/i, '$1 '],
   // Three digits after a separator are a digit group before grams or millilitres, and decimals elsewhere.
   [/\b([1-9])[.,'](\d{3})(?= ?(?:g|gr|grams?|ml)\b)/gi, '$1$2'],
-  [/\b([1-9]) (0\d\d)\b/g, '$1$2'],
+  [/\b([1-9]) (0\d\d\b|\d{3} ?(?:g|ml)$)/g, '$1$2'],
   [/(\d),(\d)/g, '$1.$2'],
   [/(\d) ?\/ ?(\d)/g, '$1/$2'],
   [/(^|[^\d/])(\d+)(?:-| and | & )([1-7]\/[2-8])\b/g, '$1$2 $3'],
@@ -69,8 +72,6 @@ const NUMERAL_REWRITES: readonly Rewrite[] = [
   ],
   // "3 1/4-inch slices" is three slices.
   [/^(\d+) (\d\/\d-inch\S*)(?= (?:slices|pieces|rounds))/i, '$1 ($2)'],
-  // Spreadsheet columns: "200,g,flour" and "flour;200;g".
-  [/(\d)[,;]([a-z]*)(?:[,;]|$)/i, '$1 $2 '],
   [/([,;:=+])(?=\d)/g, '$1 '],
   [/\(e?s\)/g, ''],
   [/ ?[([] ?/g, ' ('],
@@ -78,6 +79,8 @@ const NUMERAL_REWRITES: readonly Rewrite[] = [
   [/ {2,}/g, ' '],
 ];
 
+const GROUP_LABEL_PATTERN =
+  /^(?:(?:for|to|optional)\b[a-z ]*|sauce|dressing|toppings?|filling|marinade|garnish): /i;
 /** Matches "juice of 2 lemons" and "leaves from a bunch of sage". */
 const PART_OF_FOOD_PATTERN =
   /^([a-z ,]*\b(?:juice|zest|rind|peel|leaves|seeds|stalks|kernels|flesh)) (?:of|from) ((?:\d|(?:an?|one|two|three|four|half|about) ).*)$/i;
@@ -98,7 +101,7 @@ export function cleanLine(line: string): string {
 
 /** Rewrites the amounts of a cleaned line in the one notation that parse-ingredient reads. */
 export function normalizeAmounts(line: string): string {
-  const reordered = line.replace(PART_OF_FOOD_PATTERN, '$2, $1');
+  const reordered = line.replace(GROUP_LABEL_PATTERN, '').replace(PART_OF_FOOD_PATTERN, '$2, $1');
   return startsWithNumberedName(reordered)
     ? applyRewrites(reordered, NUMERAL_REWRITES)
     : applyRewrites(applyRewrites(reordered, NUMBER_WORD_REWRITES), NUMERAL_REWRITES);

@@ -37,6 +37,8 @@ describe('weights', () => {
     ['3 garlic cloves', 9],
     ['2 celery stalks', 80],
     ['2 (6 inch) flour tortillas', 54],
+    ['1 cup peas (about 1 lb)', 145],
+    ['6 white bread', 174],
     ['1 stick butter', 113],
     ['1 lemon, juiced', 48],
     ['2 x 400g tins chopped tomatoes', 800],
@@ -77,12 +79,17 @@ describe('matches', () => {
     expect(getDescription(line)).toMatch(expectedDescription);
   });
 
-  test.each(['2 cups xqzzy', '0 g flour', '900 kg flour', '200 chicken', '1/0 cup flour', '250 g'])(
-    'reports %j as unresolved',
-    line => {
-      expect(resolveItems(line)).toEqual([undefined]);
-    },
-  );
+  test.each([
+    '2 cups xqzzy',
+    '0 g flour',
+    '900 kg flour',
+    '200 chicken',
+    '1/0 cup flour',
+    '1 200 g flour',
+    '250 g',
+  ])('reports %j as unresolved', line => {
+    expect(resolveItems(line)).toEqual([undefined]);
+  });
 });
 
 describe('pasted text', () => {
@@ -104,6 +111,7 @@ describe('pasted text', () => {
       'a Markdown table',
       '| Item | Amount |\n|---|---|\n| eggs | 2 |\n| **flour** | 200 g |\n| milk | 1.5 cups |',
     ],
+    ['a code fence', '```csv\neggs, 2,\nflour, 200, g\nmilk, 1.5, cups\n```'],
     ['one line', '2 eggs, 200 g flour and 1.5 cups milk'],
   ])('resolves text with %s like clean text', (_variant, text) => {
     expect(resolveItems(text)).toEqual(['2 eggs', '200 g flour', '1.5 cups milk'].map(resolveItem));

@@ -25,12 +25,15 @@ const ASSUMED_WEIGHT_SCORE_FACTOR = 0.7;
 const MAX_LINE_GRAMS = 50_000;
 /** "200 chicken" is a weight that lacks its unit rather than 200 pieces. */
 const MAX_PLAIN_COUNT = 60;
+/** "1 200 g" is either 1,200 g or one piece of 200 g. */
+const AMBIGUOUS_MEASURE_PATTERN = /^\d \d{3} (?:g|ml)$/i;
 const MALFORMED_NUMBER_PATTERN = /^\d+[./][\d./]* /;
 
-function isPlausible({ amounts, name }: ParsedLine, grams: number): boolean {
+function isPlausible({ amounts, measure, name }: ParsedLine, grams: number): boolean {
   const hasUnreadAmount = amounts.length === 0 && MALFORMED_NUMBER_PATTERN.test(name);
   const lacksUnit = amounts.some(({ quantity, unit }) => !unit && quantity > MAX_PLAIN_COUNT);
-  return !hasUnreadAmount && !lacksUnit && grams > 0 && grams <= MAX_LINE_GRAMS;
+  const isAmbiguous = AMBIGUOUS_MEASURE_PATTERN.test(measure);
+  return !hasUnreadAmount && !isAmbiguous && !lacksUnit && grams > 0 && grams <= MAX_LINE_GRAMS;
 }
 
 /** Keeps the written name for the allergen check, since an inexact match can omit an allergen of it. */

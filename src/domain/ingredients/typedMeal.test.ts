@@ -23,6 +23,7 @@ test.each([
   ['2 eggs and 100 kcal', ['2 eggs', '100 kcal']],
   ['1/2 avocado on toast', ['1/2 avocado', 'toast']],
   ['toast, no sugar added jam', ['toast', 'no sugar added jam']],
+  ['For lunch I had rice', ['rice']],
   ['2 eggs and', ['2 eggs']],
   ['  ', []],
 ])('splits %j into %j', (text, expectedLines) => {

@@ -9,7 +9,7 @@ import { resolveLine, type ResolvedLine } from './resolveLines';
 const SEPARATOR_PATTERN =
   /((?:(?<!\d),|,(?!\d)|[;+]) ?(?:and )?| (?:and|with|plus|then|on|in|&) | w\/ ?)(?![^(]*\))/i;
 const NARRATION_PATTERN =
-  /^(?:for )?(?:breakfast|lunch|dinner|snack)(?:[:,] ?| (?=i ))|\b(?:i (?:just )?)?(?:had|ate|drank) | for (?:breakfast|lunch|dinner|a snack)\b|[.!]+$| (?:and|with|plus|&)$/gi;
+  /^(?:for )?(?:breakfast|lunch|dinner|snack)(?:[:,] ?| (?=i ))|\b(?:i (?:just )?)?(?:had|ate|drank) | for (?:breakfast|lunch|dinner|a snack)\b|[.!]+$| (?:and|with|plus|&)$/gim;
 const OMISSION_PATTERN =
   /(?:,| and| with| but)? (?:without|no|hold the) (?:added )?\w+(?=$|[,;]| and | with )/gi;
 const TRAILING_AMOUNTS_PATTERN = /^\D.*\d ?(?:k?g|m?l|oz)$/i;
@@ -52,7 +52,7 @@ function splitUnpunctuated(text: string): string[] {
 }
 
 function splitPhrases(line: string): Phrase[] {
-  const foodText = line.replace(NARRATION_PATTERN, '').replace(OMISSION_PATTERN, '');
+  const foodText = line.replace(OMISSION_PATTERN, '');
   const phrases: Phrase[] = [];
   let separator = '';
   for (const [index, token] of foodText.split(SEPARATOR_PATTERN).entries()) {
@@ -96,7 +96,7 @@ function resolvePhrase({ text, separator }: Phrase, previous: Phrase | undefined
 
 /** Resolves a whole meal, such as "2 eggs, toast with butter and a banana", to one line a food. */
 export function resolveTypedMeal(text: string): ResolvedLine[] {
-  return listIngredientLines([text]).flatMap(line => {
+  return listIngredientLines([text.trim().replace(NARRATION_PATTERN, '')]).flatMap(line => {
     const phrases = joinContinuations(splitPhrases(line));
     return phrases.map((phrase, index) => resolvePhrase(phrase, phrases[index - 1]));
   });

@@ -27,7 +27,16 @@ const COUNT_UNIT_SPELLINGS: readonly [string, string, ...string[]][] = [
 const EXTRA_SPELLINGS_BY_UNIT: Record<string, string[]> = {
   centimeter: ['centimetre', 'centimetres'],
   deciliter: ['decilitre', 'decilitres'],
-  'fluid ounce': ['fl. oz.', 'fl. oz', 'fl oz.', 'fl.oz.', 'fl.oz'],
+  'fluid ounce': [
+    'fl. oz.',
+    'fl. oz',
+    'fl oz.',
+    'fl.oz.',
+    'fl.oz',
+    'us fl oz',
+    'us fluid ounce',
+    'us fluid ounces',
+  ],
   gram: ['gr', 'gr.', 'gm', 'gms', 'gramme', 'grammes'],
   kilogram: ['kilo', 'kilos', 'kgs'],
   liter: ['litre', 'litres', 'ltr'],

@@ -1,3 +1,5 @@
+import { formatQuantity } from 'format-quantity';
+
 import { scaleFoodItem, type FoodItem } from '../food/foodItem';
 import type { ResolvedLine } from '../ingredients/resolveLines';
 import { recipeSchema, type Recipe, type RecipeIngredient } from '../recipes/recipe';
@@ -6,7 +8,8 @@ import { calculatePerServing, listRecipeItems } from '../recipes/recipeItem';
 export const MAX_RECIPE_SERVINGS = 200;
 export const MAX_RECIPE_TITLE_LENGTH = 100;
 export const MAX_RECIPE_TEXT_LENGTH = 30_000;
-const MIN_TRUSTED_MATCH_SCORE = 0.72;
+const MIN_TRUSTED_MATCH_SCORE = 0.8;
+const FRACTION_PATTERN = /\b(?:\d+ )?[1-7]\/[2348]\b/g;
 
 /** `doubtful` is a weak match or an assumed amount. `leftOut` has no item, by the user's choice. */
 export type IngredientStatus = 'unresolved' | 'doubtful' | 'matched' | 'leftOut';
@@ -24,8 +27,16 @@ export interface RecipeDraft extends Recipe {
 
 export type RecipeDetails = Pick<Recipe, 'title' | 'servings' | 'instructions'>;
 
+/** Writes "1 1/2 cups" as "1½ cups". */
+export function formatFractions(measure: string): string {
+  return measure.replace(
+    FRACTION_PATTERN,
+    text => formatQuantity(text, { vulgarFractions: true }) ?? text,
+  );
+}
+
 export function formatIngredientLine({ measure, name }: RecipeIngredient): string {
-  return `${measure} ${name}`.trim();
+  return `${formatFractions(measure)} ${name}`.trim();
 }
 
 function getStatus({ item, matchScore }: ResolvedLine): IngredientStatus {

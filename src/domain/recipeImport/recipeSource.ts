@@ -1,3 +1,4 @@
+import type { ResolvedLine } from '../ingredients/resolveLines';
 import type { Recipe } from '../recipes/recipe';
 
 import { formatIngredientLine } from './recipeDraft';
@@ -5,10 +6,18 @@ import type { RecipeText } from './recipeText';
 
 /** A recipe before its analysis: pasted text, or a search result. */
 export type RecipeSource = RecipeText &
-  Pick<Recipe, 'externalId' | 'slots' | 'totalMinutes' | 'illustration'>;
+  Pick<Recipe, 'externalId' | 'slots' | 'totalMinutes' | 'illustration'> & {
+    /** Present when the library has matched every ingredient, so that an import keeps its figures. */
+    resolvedLines?: ResolvedLine[];
+  };
 
 export function convertToSource(recipe: Recipe): RecipeSource {
   const { id, title, servings, instructions, slots, totalMinutes, illustration } = recipe;
+  const lines = recipe.ingredients.map(ingredient => ({
+    ...ingredient,
+    line: formatIngredientLine(ingredient),
+    matchScore: 1,
+  }));
   return {
     externalId: id,
     title,
@@ -17,6 +26,7 @@ export function convertToSource(recipe: Recipe): RecipeSource {
     slots,
     totalMinutes,
     illustration,
-    ingredientLines: recipe.ingredients.map(formatIngredientLine),
+    ingredientLines: lines.map(({ line }) => line),
+    resolvedLines: lines.every(({ item }) => item) ? lines : undefined,
   };
 }

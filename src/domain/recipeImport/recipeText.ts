@@ -38,7 +38,7 @@ const METADATA_PATTERN =
   /^(?:\(?(?:serves|feeds|servings|serving size|portions|makes|yields?)\b|(?:for )?\d+(?: ?(?:-|to) ?\d+)? (?:servings|portions|people)\.?$|(?:prep|preparation|cook|cooking|total|active|resting|baking)(?: time\b|:)|ready in|\d+ ?(?:(?:mins?|minutes|hours?|hrs?|kcal|calories)\b(?! [a-z]))|(?:author|course|cuisine|calories|difficulty|source)\b|(?:recipe )?by \D+$|https?:|www\.|jump to|print\b|save recipe|cook mode|advertisement|step \d+[.:]?$)/i;
 const STEP_PATTERN =
   /^(?:step \d|preheat|heat|mix|stir(?![ -]fry)|whisk|combine|add|bake|cook|place|put|pour|bring|serve|meanwhile|in a|melt|beat|blend|boil|simmer|fry|chop|drain|toss|season|let|leave|cover|remove|transfer|fold|rinse|wash)\b(?:.* ){2}/i;
-const FOOTNOTE_PATTERN = /^\s*\*[A-Z].*\.\s*$/;
+const FOOTNOTE_PATTERN = /^\s*(?:\*[A-Z].*\.\s*$|(?:Note|Tip)s?:)/;
 
 /** Joins "Servings:" to the number that a recipe site puts on the next line. */
 function joinServingsLabel(lines: string[]): string[] {
@@ -78,7 +78,11 @@ function startsWithTitle([first = '', second = '', ...others]: string[]): boolea
     startsList ||
     isHeading(second) ||
     METADATA_PATTERN.test(cleanLine(second));
-  return isSetApart && !firstText.endsWith(':') && parseIngredientLine(first).measure === '';
+  return (
+    isSetApart &&
+    (first.startsWith('#') || !isHeading(first)) &&
+    parseIngredientLine(first).measure === ''
+  );
 }
 
 function groupLinesBySection(lines: string[]): Record<Section, string[]> {

@@ -17,7 +17,7 @@ import { useRecipeDetailsForm, type RecipeDetailsForm } from './useRecipeDetails
 
 export interface RecipeAnalysis {
   control: RecipeDetailsForm['control'];
-  isOnline: boolean;
+  needsConnection: boolean;
   isAnalysing: boolean;
   consentStatus: 'asking' | 'declined' | undefined;
   /** The failure of the last request. */
@@ -31,7 +31,7 @@ export interface RecipeAnalysis {
 /** Analyses the recipe of the RecipeReview route, and opens the result. */
 export function useRecipeAnalysis(): RecipeAnalysis {
   const { target, source } = useRouteParams<'RecipeReview'>();
-  const { ingredientLines, ...recipeFields } = source;
+  const { ingredientLines, resolvedLines, ...recipeFields } = source;
   const navigator = useNavigator();
   const services = useServices();
   const profile = useAppSelector(selectProfile);
@@ -64,21 +64,27 @@ export function useRecipeAnalysis(): RecipeAnalysis {
     }
   });
 
+  const analyseOnServer = hasConsent
+    ? requestAnalysis
+    : handleSubmit(() => setConsentStatus('asking'));
+
+  const estimateOnDevice = handleSubmit(details => {
+    const lines = resolvedLines ?? resolveIngredientLines(ingredientLines, 'recipe');
+    showResult(details, { lines, confidence: calculateLinesConfidence(lines) });
+  });
+
   return {
     control,
-    isOnline,
+    needsConnection: !isOnline && !resolvedLines,
     consentStatus,
     error,
     isAnalysing: formState.isSubmitting,
-    analyse: hasConsent ? requestAnalysis : handleSubmit(() => setConsentStatus('asking')),
+    analyse: resolvedLines ? estimateOnDevice : analyseOnServer,
     acceptConsent() {
       setConsentStatus(undefined);
       return requestAnalysis();
     },
     declineConsent: () => setConsentStatus('declined'),
-    estimateOnDevice: handleSubmit(details => {
-      const lines = resolveIngredientLines(ingredientLines, 'recipe');
-      showResult(details, { lines, confidence: calculateLinesConfidence(lines) });
-    }),
+    estimateOnDevice,
   };
 }

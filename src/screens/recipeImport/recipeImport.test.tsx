@@ -64,18 +64,34 @@ async function searchRecipes(query: string) {
   await advanceTime(500);
 }
 
+async function saveSearchResult() {
+  await searchRecipes('chicken');
+  await pressButton(/^Peanut chicken rice/);
+  await pressButton('Analyse');
+  await pressButton('Save recipe');
+}
+
 describe('search', () => {
   test('saves a search result as a recipe that refers to its source', async () => {
     const { getRecipes } = await openImport();
 
-    await searchRecipes('chicken');
-    await pressButton(/^Peanut chicken rice/);
-    await pressButton('Analyse');
-    await pressButton('Save recipe');
+    await saveSearchResult();
 
     expect(getRecipes()).toMatchObject([
       { title: 'Peanut chicken rice', externalId: 'recipe-1', servings: 4 },
     ]);
+  });
+
+  test('keeps the ingredient matches that the library supplies', async () => {
+    const { services, getRecipes } = await openImport();
+    const ingredients = [{ measure: '1 cup', name: 'rice', item: buildItem() }];
+    services.backend.setResponder('searchRecipes', () =>
+      Response.json({ recipes: [buildImportedRecipe({ ingredients })] }),
+    );
+
+    await saveSearchResult();
+
+    expect(getRecipes()[0]?.ingredients).toEqual(ingredients);
   });
 
   test('replaces "Needs connection" with the results when the connection returns', async () => {
@@ -223,7 +239,7 @@ describe('result', () => {
 
     await pressButton('Find food for 50 g xqzzy');
     await enterText('Search foods', 'honey');
-    await pressButton(/^Honey ?\d/);
+    await pressButton('Honey');
     await pressButton('Done');
     await pressButton('Save recipe');
 
