@@ -31,7 +31,7 @@ export const PLATES = {
       { name: 'broccoli', preparation: 'steamed', grams: [80, 90, 70], macros: [2, 7, 0] },
       {
         name: 'peanut sauce',
-        grams: [60, 40, 50],
+        grams: [60, 40, 80],
         macros: [6, 22, 16],
         allergens: ['peanut', 'soy'],
       },

@@ -310,5 +310,5 @@ test('Undo restores a photo that was deleted with unsaved edits', async () => {
 test('Home shows an unreviewed photo with its allergen', async () => {
   await renderApp({ services: await createPhotoServices([buildAnalysedPhoto()], PEANUT_ALLERGY) });
 
-  expect(queryButton(/Ready to review · 310 kcal · Peanut/)).toBeOnTheScreen();
+  expect(queryButton(/Ready to review/)).toHaveTextContent(/White rice and 1 more · Peanut/);
 });

@@ -41,6 +41,7 @@ export async function resolveLinesWithModel(
     }
     const { item, confidence } = resolveModelItem(estimate.item, 'recipe');
     // The model's name for the food can omit an allergen that the line states.
-    return { ...line, item: { ...item, ingredientsText: line.line }, matchScore: confidence };
+    const ingredientsText = [line.line, item.ingredientsText].filter(Boolean).join(', ');
+    return { ...line, item: { ...item, ingredientsText }, matchScore: confidence };
   });
 }

@@ -1,8 +1,8 @@
 import { detectItemAllergens } from '../../../src/domain/allergens/detectAllergens';
 import type { ScoredItem } from '../../../src/domain/analysis/confidence';
 import { buildCatalogItem } from '../../../src/domain/catalog/catalogItem';
-import { matchFood } from '../../../src/domain/catalog/foodMatcher';
 import type { FoodContext } from '../../../src/domain/catalog/food';
+import { matchFood } from '../../../src/domain/catalog/foodMatcher';
 import { capitalizeText } from '../../../src/domain/common/text';
 import type { FoodItem } from '../../../src/domain/food/foodItem';
 

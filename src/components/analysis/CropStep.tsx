@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CROP_SHAPES, ZOOM_RANGE } from '../../domain/analysis/crop';
-import type { PhotoSubmission } from '../../hooks/analysis/usePhotoSubmission';
 import { useCropSelection } from '../../hooks/analysis/useCropSelection';
 import type { PickedPhoto } from '../../hooks/analysis/usePhotoSource';
+import type { PhotoSubmission } from '../../hooks/analysis/usePhotoSubmission';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectAnalysisBlocker } from '../../store/analysis/analysisSelectors';

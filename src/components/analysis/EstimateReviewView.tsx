@@ -17,10 +17,10 @@ import { MealSummaryCard } from '../nutrition/MealSummaryCard';
 import { BlockerSheet } from './BlockerSheet';
 import { ComparisonSheet } from './ComparisonSheet';
 import { ConfidenceBadge } from './ConfidenceBadge';
-import { EstimateNotes } from './EstimateNotes';
 import { EstimateNutrients } from './EstimateNutrients';
 import { EstimateSwitcher } from './EstimateSwitcher';
 import { MealAssessment } from './MealAssessment';
+import { MealDetailsRow } from './MealDetailsRow';
 import { ResultHeader } from './ResultHeader';
 
 const PHOTO_TO_WINDOW_RATIO = 0.27;
@@ -78,7 +78,7 @@ export function EstimateReviewView({ entry }: { entry: FoodEntry }): ReactElemen
             replacedNutrients={isSaved ? entry.totals : undefined}
             onChange={review.changeItems}
           />
-          <EstimateNotes entry={entry} review={review} />
+          <MealDetailsRow entry={entry} review={review} />
           <MealAssessment items={items} date={entry.date} slot={review.slot} entryId={entry.id} />
           <EstimateNutrients items={items} />
         </>

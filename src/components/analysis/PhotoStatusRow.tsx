@@ -34,15 +34,19 @@ export function PhotoStatusRow({
   const prefix = dateLabel ? `${dateLabel} · ` : '';
 
   if (!status) {
+    const otherCount = entry.items.length - 1;
     return (
       <ListRow
         {...touchableProps}
         hasChevron
         leading={<EntryThumbnail entry={entry} />}
-        title={entry.name}
+        title={t('row.ready', { kcal: formatKcal(entry.totals.kcal) })}
         subtitle={
           <>
-            {prefix + t('row.ready', { kcal: formatKcal(entry.totals.kcal) })}
+            {prefix}
+            {otherCount > 0
+              ? t('row.items', { name: entry.items[0]?.name, otherCount })
+              : entry.name}
             <AllergenLabel items={entry.items} />
           </>
         }

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { buildItem } from '../../../dev/sampleData/builders';
 import { createFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { COACH_IDS, GOALS, type Goal } from '../profile/profile';
 
+import { assessMeal } from './assessMeal';
 import { ASSESSMENT_NAMESPACES, formatAssessment } from './assessmentText';
 import { FIT_LEVELS, type Verdict, type VerdictSituation } from './verdict';
 
@@ -59,4 +61,19 @@ test.each([
   ['$t(finding)', 'Halve the $t(finding).'],
 ])('words the item %s as "%s"', (itemName, expectedText) => {
   expect(formatInEveryVoice({ situation: 'overTarget', itemName })[0]).toContain(expectedText);
+});
+
+test('states each benefit and side effect with its amount and its reference', () => {
+  const items = [
+    buildItem({ nutrients: { kcal: 100, sodiumMg: 1200, micros: { vitaminCMg: 45 } } }),
+  ];
+
+  expect(
+    formatAssessment(assessMeal({ items, goals: [], allergies: [] }), 'grace', LOCALIZATION),
+  ).toMatchObject({
+    benefits: [{ title: 'Rich in vitamin C', detail: expect.stringMatching(/^45\smg · 50%/) }],
+    sideEffects: [
+      { title: 'High in sodium', detail: expect.stringMatching(/^1,200\smg · over 960/) },
+    ],
+  });
 });

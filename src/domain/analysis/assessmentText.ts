@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Formatters } from '../../i18n/formatters';
 import { isAllergenId } from '../allergens/allergen';
+import type { NutrientKey } from '../nutrition/nutrients';
 import type { CoachId } from '../profile/profile';
 
 import type { Assessment } from './assessMeal';
@@ -32,6 +33,11 @@ function toInlineName(name: string): string {
   return /.[A-Z]/.test(shortName) ? shortName : shortName.toLowerCase();
 }
 
+/** Lowers only the first letter, so "Vitamin C" becomes "vitamin C". */
+function formatInlineNutrient(key: NutrientKey, t: Localization['t']): string {
+  return t(`common:nutrients.${key}`).replace(/^./, letter => letter.toLowerCase());
+}
+
 function formatGoalFit(
   { kcal, goal, verdict }: Assessment,
   coachId: CoachId,
@@ -45,7 +51,7 @@ function formatGoalFit(
     goal: t(`goals.${goal}`),
     item: toInlineName(itemName),
     allergen: isAllergenId(allergy) ? t(`allergens:names.${allergy}`) : allergy,
-    nutrient: key && t(`common:nutrients.${key}`).toLowerCase(),
+    nutrient: key && formatInlineNutrient(key, t),
     amount: formatFigure(verdict.amount),
     reference: formatFigure(verdict.reference),
     change: formatFigure(verdict.change),
@@ -64,15 +70,15 @@ export function formatAssessment(
     fitLabel: t(`levels.${FIT_LEVELS[assessment.verdict.situation]}`),
     goalFit: formatGoalFit(assessment, coachId, localization),
     benefits: assessment.benefits.map(({ key, amount, dailyValueRatio }) => ({
-      title: t(`common:nutrients.${key}`),
-      detail: t('benefit', {
+      title: t('benefit.title', { nutrient: formatInlineNutrient(key, t) }),
+      detail: t('benefit.detail', {
         amount: formatters.formatNutrient(key, amount),
         percent: formatters.formatPercent(dailyValueRatio),
       }),
     })),
     sideEffects: assessment.sideEffects.map(({ key, amount, limit }) => ({
-      title: t(`common:nutrients.${key}`),
-      detail: t(key === 'sugarG' ? 'sugarSideEffect' : 'sideEffect', {
+      title: t('sideEffect.title', { nutrient: formatInlineNutrient(key, t) }),
+      detail: t(key === 'sugarG' ? 'sideEffect.sugarDetail' : 'sideEffect.detail', {
         amount: formatters.formatNutrient(key, amount),
         limit: formatters.formatNutrient(key, limit),
       }),

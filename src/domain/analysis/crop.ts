@@ -1,6 +1,6 @@
 import { clampNumber } from '../common/math';
 
-export const MAX_PHOTO_SIDE_PX = 1024;
+const MAX_PHOTO_SIDE_PX = 1024;
 export const ZOOM_RANGE = { min: 1, max: 4 };
 export const CROP_SHAPES = ['square', 'original'] as const;
 export type CropShape = (typeof CROP_SHAPES)[number];

@@ -14,14 +14,14 @@ const MAX_BENEFIT_COUNT = 4;
  * Sugar: the per-portion "high" level of the UK front-of-pack label.
  * The others: the disclosure levels for a meal product in 21 CFR 101.13(h).
  */
-export const MEAL_LIMITS = {
+const MEAL_LIMITS = {
   sodiumMg: 960,
   saturatedFatG: 8,
   sugarG: 27,
   fatG: 26,
   cholesterolMg: 120,
 } satisfies Partial<Record<NutrientKey, number>>;
-export type LimitedNutrientKey = keyof typeof MEAL_LIMITS;
+type LimitedNutrientKey = keyof typeof MEAL_LIMITS;
 
 export interface Benefit {
   key: NutrientKey;

@@ -4,15 +4,16 @@ import { KCAL_PER_GRAM } from '../targets/macroTargets';
 
 import type { RuleInput, Verdict, VerdictSituation } from './verdict';
 
-// Dietary Guidelines for Americans 2020–2025, table A1-2: protein 10–35% of energy,
-// carbohydrate 45–65%, and 14 g of fibre for each 1,000 kcal.
+/** Within the 10–35% range of the National Academies' Dietary Reference Intakes. */
 const PROTEIN_ENERGY_SHARES: Record<Goal, number> = {
   maintain: 0.1,
   performance: 0.15,
   lose_fat: 0.2,
   gain_muscle: 0.2,
 };
+/** The lower bound of the 45–65% range of the Dietary Reference Intakes. */
 const CARBS_ENERGY_SHARE = 0.45;
+/** Dietary Guidelines for Americans 2020–2025, table A1-2. */
 const FIBRE_G_PER_KCAL = 14 / 1000;
 
 /** A smaller gap is within the error of an estimate. */

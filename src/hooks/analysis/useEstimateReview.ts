@@ -63,7 +63,11 @@ export function useEstimateReview(entry: FoodEntry): EstimateReview {
     async saveEntry() {
       await dispatch(saveReviewedPhoto({ ...applyEstimate(entry, selectedEstimate), slot }));
       disableGuard();
-      navigator.popToTop();
+      if (entry.status === 'saved') {
+        navigator.goBack();
+      } else {
+        navigator.popToTop();
+      }
       showToast({ message: t('result.saved') });
     },
   };

@@ -66,23 +66,23 @@ function addQueueListeners(startListening: AppStartListening): void {
 function addPhotoFileListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: recordRemoved,
-    effect: async ({ payload: { collection, record } }, { dispatch, getState, signal }) => {
+    effect: async ({ payload: { collection, record } }, listenerApi) => {
       const photoUri = collection === 'foods' ? record.photoUri : undefined;
-      if (photoUri && !selectIsPhotoReferenced(getState(), photoUri)) {
+      if (photoUri && !selectIsPhotoReferenced(listenerApi.getState(), photoUri)) {
         const photo = { date: record.date, photoUri };
-        dispatch(photoDeletionScheduled(photo));
-        await waitUnlessAborted(PHOTO_DELETION_DELAY_MS, signal);
-        await dispatch(deleteRemovedPhoto(photo));
+        listenerApi.dispatch(photoDeletionScheduled(photo));
+        await waitUnlessAborted(PHOTO_DELETION_DELAY_MS, listenerApi.signal);
+        await listenerApi.dispatch(deleteRemovedPhoto(photo));
       }
     },
   });
   startListening({
     actionCreator: appForegrounded,
     // Runs once, for the deletions that the previous process left unfinished.
-    effect: async (_action, { dispatch, getState, unsubscribe }) => {
-      unsubscribe();
-      for (const photo of getState().analysis.removedPhotos) {
-        await dispatch(deleteRemovedPhoto(photo));
+    effect: async (_action, listenerApi) => {
+      listenerApi.unsubscribe();
+      for (const photo of listenerApi.getState().analysis.removedPhotos) {
+        await listenerApi.dispatch(deleteRemovedPhoto(photo));
       }
     },
   });

@@ -9,7 +9,7 @@ import { Column, Row } from '../common/Layout';
 import { MealSlotPicker } from '../food/MealSlotPicker';
 
 /** The date and the slot that the meal is saved to, and the note that was sent with its photo. */
-export function EstimateNotes({
+export function MealDetailsRow({
   entry,
   review,
 }: {
