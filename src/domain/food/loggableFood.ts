@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { foodItemSchema, type FoodItem } from './foodItem';
+import { foodItemSchema, joinItemNames, type FoodItem } from './foodItem';
 
 /** A food or a whole meal with its amount: an entry that lacks only a date and a slot. */
 export const loggableFoodSchema = z.object({
@@ -41,12 +41,8 @@ export function convertItem(item: FoodItem): LoggableFood {
   return { name: item.name, source: 'manual', items: [item] };
 }
 
-function listItemNames(items: readonly FoodItem[]): string {
-  return items.map(item => item.name).join(', ');
-}
-
 /** A name that lists the items follows the change; any other name is kept. */
 export function replaceFoodItems(food: LoggableFood, items: FoodItem[]): LoggableFood {
-  const name = food.name === listItemNames(food.items) ? listItemNames(items) : food.name;
+  const name = food.name === joinItemNames(food.items) ? joinItemNames(items) : food.name;
   return { ...food, name, items };
 }

@@ -29,6 +29,10 @@ export const recentFoodSchema = z.object({
 });
 export type RecentFood = z.infer<typeof recentFoodSchema>;
 
+function buildUse({ id, date, slot }: FoodEntry): FoodUse {
+  return { entryId: id, date, slot };
+}
+
 /** Lists the entry as a whole and, for a typed meal, each of its foods. */
 function listEntryFoods({ name, source, items, barcode }: FoodEntry): LoggableFood[] {
   if (items.length === 0) {
@@ -41,21 +45,45 @@ function listEntryFoods({ name, source, items, barcode }: FoodEntry): LoggableFo
 
 /** Moves the foods of `entry` to the front, and evicts the least recently logged beyond the limit. */
 export function addEntryUses(recents: readonly RecentFood[], entry: FoodEntry): RecentFood[] {
-  const use = { entryId: entry.id, date: entry.date, slot: entry.slot };
+  const use = buildUse(entry);
   const usesByKey = new Map(recents.map(({ food, uses }) => [getFoodKey(food), uses]));
   const loggedFoods = new Map(listEntryFoods(entry).map(food => [getFoodKey(food), food]));
   const updatedRecents = [...loggedFoods].map(([key, food]) => ({
     food,
-    uses: [use, ...(usesByKey.get(key) ?? [])].slice(0, MAX_USE_COUNT),
+    uses: [use, ...(usesByKey.get(key) ?? []).filter(({ entryId }) => entryId !== entry.id)].slice(
+      0,
+      MAX_USE_COUNT,
+    ),
   }));
   const otherRecents = recents.filter(({ food }) => !loggedFoods.has(getFoodKey(food)));
   return [...updatedRecents, ...otherRecents].slice(0, MAX_RECENT_FOOD_COUNT);
 }
 
-/** Removes the uses of a deleted entry, and each food that has no other use. */
-export function removeEntryUses(recents: readonly RecentFood[], entryId: string): RecentFood[] {
+/** Applies the date and slot of an edited entry to its uses, or adds its food when that is absent. */
+export function updateEntryUses(recents: readonly RecentFood[], entry: FoodEntry): RecentFood[] {
+  const entryKey = getFoodKey(entry);
+  if (!recents.some(({ food }) => getFoodKey(food) === entryKey)) {
+    return addEntryUses(recents, entry);
+  }
+  return recents.map(({ food, uses }) => ({
+    food,
+    uses: uses.map(use => (use.entryId === entry.id ? buildUse(entry) : use)),
+  }));
+}
+
+/**
+ * Removes the uses of a deleted entry, and each food that has no other use. The date must match,
+ * because a move saves the entry on its new date before deleting it from the old one.
+ */
+export function removeEntryUses(
+  recents: readonly RecentFood[],
+  { id, date }: FoodEntry,
+): RecentFood[] {
   return recents
-    .map(({ food, uses }) => ({ food, uses: uses.filter(use => use.entryId !== entryId) }))
+    .map(({ food, uses }) => ({
+      food,
+      uses: uses.filter(use => use.entryId !== id || use.date !== date),
+    }))
     .filter(({ uses }) => uses.length > 0);
 }
 

@@ -17,7 +17,7 @@ import {
 const MAX_SEARCH_RESULT_COUNT = 8;
 
 /** The current item of each custom food and user recipe, by item key. */
-export type ItemDefinitions = ReadonlyMap<string, FoodItem>;
+type ItemDefinitions = ReadonlyMap<string, FoodItem>;
 
 export function convertCustomFood({ item, barcode }: CustomFood): LoggableFood {
   return { ...convertItem(item), barcode };

@@ -24,7 +24,7 @@ export interface MealPart {
 }
 
 /** The items of the user's custom foods and recipes, by normalised name. */
-export type ItemsByName = ReadonlyMap<string, FoodItem>;
+type ItemsByName = ReadonlyMap<string, FoodItem>;
 
 function normalizeName(name: string): string {
   return extractTerms(name).join(' ') || name;

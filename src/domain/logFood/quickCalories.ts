@@ -11,7 +11,7 @@ const NAMED_NUMBER_PATTERN = new RegExp(String.raw`^(\D*?)(${NUMBER}) ?${UNIT}(\
 const FILLER_PATTERN =
   /[()~:,=]|(?:^| )[-–—](?= |$)|^ *(?:of|for)\b|\b(?:about|around|roughly) *$/gi;
 
-export interface CalorieQuery {
+interface CalorieQuery {
   /** The number as typed, still to be validated. */
   kcalText: string;
   /** Empty when the query is only a number and its unit. */

@@ -30,7 +30,7 @@ export type PortionUnit = {
   scaleFactor: number;
 } & ({ kind: 'weight'; label: WeightUnit } | { kind: 'measure'; label: string });
 
-export interface PortionAmount {
+interface PortionAmount {
   quantity: number;
   unit: PortionUnit;
 }

@@ -1,9 +1,14 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { addEntryUses, recentFoodSchema, removeEntryUses } from '../../domain/food/recentFoods';
+import {
+  addEntryUses,
+  recentFoodSchema,
+  removeEntryUses,
+  updateEntryUses,
+} from '../../domain/food/recentFoods';
 import type { FileFormat } from '../../storage/fileFormat';
-import { recordRemoved } from '../diary/diarySlice';
+import { recordRemoved, recordSaved } from '../diary/diarySlice';
 import { foodLogged } from '../diary/diaryThunks';
 
 const recentsStateSchema = z.object({ foods: z.array(recentFoodSchema) });
@@ -23,9 +28,14 @@ export const recentsSlice = createSlice({
       .addCase(foodLogged, (state, action) => {
         state.foods = addEntryUses(current(state).foods, action.payload);
       })
+      .addCase(recordSaved, (state, { payload: { collection, record } }) => {
+        if (collection === 'foods' && record.status === 'saved') {
+          state.foods = updateEntryUses(current(state).foods, record);
+        }
+      })
       .addCase(recordRemoved, (state, { payload: { collection, record } }) => {
         if (collection === 'foods') {
-          state.foods = removeEntryUses(current(state).foods, record.id);
+          state.foods = removeEntryUses(current(state).foods, record);
         }
       }),
   selectors: { selectStoredRecents: state => state.foods },
