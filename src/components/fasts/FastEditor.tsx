@@ -13,7 +13,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
 
 import { FAST_TILES } from './fastAppearance';
-import { FastRuleFields } from './FastRuleFields';
+import { AbstinenceFields, ExclusionFields } from './FastRuleFields';
 import { FastScheduleFields } from './FastScheduleFields';
 import { HaloIllustration } from './HaloIllustration';
 
@@ -46,8 +46,9 @@ export function FastEditor({ kind, savedFast }: FastEditorProps): ReactElement {
           </AppText>
         </Row>
       </SummaryCard>
+      {kind === 'non_food' && <AbstinenceFields form={form} />}
       <FastScheduleFields form={form} />
-      <FastRuleFields form={form} />
+      {kind !== 'non_food' && <ExclusionFields form={form} />}
       <Section title={t('editor.intentionTitle')}>
         <FormTextField
           control={form.control}

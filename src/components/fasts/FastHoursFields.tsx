@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { MAX_FASTING_HOURS, type FastingHours } from '../../domain/fasts/fast';
-import { START_TIME_STEP_MINUTES } from '../../domain/fasts/fastSettings';
+import {
+  getHoursPresets,
+  HOURS_PRESET_NAMES,
+  START_TIME_STEP_MINUTES,
+} from '../../domain/fasts/fastSettings';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectNowMs } from '../../store/device/deviceSlice';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Stepper } from '../common/Stepper';
-
-const PRESET_NAMES = ['morning', 'daytime', 'fullDay'] as const;
-const HOURS_PRESETS: Record<(typeof PRESET_NAMES)[number], FastingHours> = {
-  morning: { startMinute: 6 * minutesInHour, durationHours: 6 },
-  daytime: { startMinute: 6 * minutesInHour, durationHours: 12 },
-  fullDay: { startMinute: 19 * minutesInHour, durationHours: 24 },
-};
 
 interface FastHoursFieldsProps {
   hours: FastingHours;
@@ -26,14 +25,18 @@ interface FastHoursFieldsProps {
 export function FastHoursFields({ hours, onChange }: FastHoursFieldsProps): ReactElement {
   const { t } = useTranslation('fasts');
   const { formatTime } = useFormatters();
+  const presets = getHoursPresets(new Date(useAppSelector(selectNowMs)));
   const endMinute = hours.startMinute + hours.durationHours * minutesInHour;
   return (
     <>
       <SegmentedControl
         label={t('editor.hoursPreset')}
-        options={PRESET_NAMES.map(name => ({ value: name, label: t(`hoursPresets.${name}`) }))}
-        value={PRESET_NAMES.find(name => shallowEqual(HOURS_PRESETS[name], hours)) ?? 'custom'}
-        onChange={name => name !== 'custom' && onChange(HOURS_PRESETS[name])}
+        options={HOURS_PRESET_NAMES.map(name => ({
+          value: name,
+          label: t(`hoursPresets.${name}`),
+        }))}
+        value={HOURS_PRESET_NAMES.find(name => shallowEqual(presets[name], hours)) ?? 'custom'}
+        onChange={name => name !== 'custom' && onChange(presets[name])}
       />
       <ListCard>
         <ListRow

@@ -7,17 +7,20 @@ import { FAST_CATEGORIES } from '../../domain/fasts/fastSettings';
 import type { FastForm } from '../../hooks/fasts/useFastForm';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { FormTextField } from '../common/FormTextField';
 import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
+import { TextField } from '../common/TextField';
 
 import { CATEGORY_ILLUSTRATIONS } from './fastAppearance';
 
 const ABSTINENCE_KEYS = ['socialMedia', 'television', 'news', 'shopping', 'games'] as const;
 
-function AbstinenceFields({ form: { control } }: { form: FastForm }): ReactElement {
+export function AbstinenceFields({ form: { control } }: { form: FastForm }): ReactElement {
   const { t } = useTranslation('fasts');
-  const { field } = useController({ control, name: 'abstinence' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'abstinence' });
   const suggestions = ABSTINENCE_KEYS.map(key => t(`abstinences.${key}`));
   return (
     <Section title={t('editor.exclusions')}>
@@ -27,17 +30,27 @@ function AbstinenceFields({ form: { control } }: { form: FastForm }): ReactEleme
             key={suggestion}
             role="radio"
             label={suggestion}
-            isSelected={field.value === suggestion}
-            onPress={() => field.onChange(suggestion)}
+            isSelected={value === suggestion}
+            onPress={() => onChange(suggestion)}
           />
         ))}
       </Row>
-      <FormTextField control={control} name="abstinence" label={t('editor.abstinence')} />
+      <TextField
+        ref={ref}
+        label={t('editor.abstinence')}
+        value={value}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+      />
     </Section>
   );
 }
 
-function ExclusionFields({ form: { draft, updateSettings } }: { form: FastForm }): ReactElement {
+export function ExclusionFields({
+  form: { draft, updateSettings },
+}: {
+  form: FastForm;
+}): ReactElement {
   const { t } = useTranslation('fasts');
   return (
     <Section title={t(draft.hours ? 'editor.timedExclusions' : 'editor.exclusions')}>
@@ -56,13 +69,5 @@ function ExclusionFields({ form: { draft, updateSettings } }: { form: FastForm }
         ))}
       </Row>
     </Section>
-  );
-}
-
-export function FastRuleFields({ form }: { form: FastForm }): ReactElement {
-  return form.draft.kind === 'non_food' ? (
-    <AbstinenceFields form={form} />
-  ) : (
-    <ExclusionFields form={form} />
   );
 }

@@ -37,7 +37,7 @@ function LentFields({ form: { draft, updateSettings } }: { form: FastForm }): Re
 }
 
 function DateFields({
-  form: { draft, settings, updateSettings },
+  form: { draft, settings, updateSettings, updateStartDate },
 }: {
   form: FastForm;
 }): ReactElement {
@@ -51,7 +51,7 @@ function DateFields({
     <>
       <ListCard>
         <ListRow
-          title={t('editor.starts')}
+          title={t('editor.startDate')}
           value={formatDate(draft.startDate, 'medium')}
           hasChevron
           onPress={() => setIsCalendarOpen(true)}
@@ -76,9 +76,9 @@ function DateFields({
       </ListCard>
       {isCalendarOpen && (
         <CalendarSheet
-          title={t('editor.startTitle')}
+          title={t('editor.startDate')}
           selectedDate={draft.startDate}
-          onSelect={startDate => updateSettings({ startDate })}
+          onSelect={updateStartDate}
           onClose={() => setIsCalendarOpen(false)}
         />
       )}

@@ -54,6 +54,7 @@ test.each([
   ['prawns', 'Shrimp', 'contains'],
   ['mustard', 'Crisps. May contain mustard', 'may_contain'],
   ['cashews', 'Mixed nuts', 'may_contain'],
+  ['raw egg', 'Mayonnaise', 'may_contain'],
   ['apple', 'Pineapple', undefined],
   ['onion', 'Salad, no onions', undefined],
   ['.*', 'Rice', undefined],

@@ -8,8 +8,16 @@ import { detectAllergens } from './detectAllergens';
 
 type AllergyDetector = (text: string, tags: readonly AllergenTag[]) => AllergenLevel | undefined;
 
-/** Groups whose species are mixed or substituted: "mixed nuts" may contain cashew. */
-const SPECIES_GROUP_IDS: readonly AllergenId[] = ['tree_nuts', 'fish', 'shellfish'];
+/** A food with one of these may contain any of its forms: "cashew" in mixed nuts, or "raw egg". */
+const ALLERGEN_GROUP_IDS: readonly AllergenId[] = [
+  'tree_nuts',
+  'fish',
+  'shellfish',
+  'peanut',
+  'egg',
+  'soy',
+  'sesame',
+];
 
 const detectorsByAllergy = new Map<string, AllergyDetector>();
 
@@ -34,7 +42,7 @@ function createAllergyDetector(allergy: string): AllergyDetector {
   const ingredients = knownTerms ? [...knownTerms.names, knownTerms.ingredients].join() : phrase;
   const matchTerms = createTermMatcher({ allergy: { ...knownTerms, ingredients } });
   const groupIds = detectAllergens(allergy)
-    .filter(({ id, level }) => level === 'contains' && SPECIES_GROUP_IDS.includes(id))
+    .filter(({ id, level }) => level === 'contains' && ALLERGEN_GROUP_IDS.includes(id))
     .map(tag => tag.id);
 
   return (text, tags) =>

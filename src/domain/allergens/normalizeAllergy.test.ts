@@ -6,6 +6,8 @@ test.each([
   ['Dairy, kiwis', ['milk', 'kiwis']],
   ['Peanuts and EGGS', ['peanut', 'egg']],
   ['tree-nuts', ['tree_nuts']],
+  ['peanuts eggs dairy', ['peanut', 'egg', 'milk']],
+  ['pine nuts', ['pine nuts']],
   ['nuts', ['peanut', 'tree_nuts']],
   ['seafood', ['fish', 'shellfish']],
   ['cow’s milk; lactose intolerant', ['milk']],

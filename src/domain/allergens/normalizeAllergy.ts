@@ -1,6 +1,7 @@
 import { removeDuplicates } from '../common/arrays';
 import { createLazyGetter } from '../common/lazy';
-import { buildPhraseIndex, findPhrases } from '../terms/phraseIndex';
+import { sumBy } from '../common/math';
+import { buildPhraseIndex, findPhrases, removeNestedMatches } from '../terms/phraseIndex';
 import { isSeparator, tokenizeText } from '../terms/tokenize';
 
 import { ALLERGEN_IDS, isAllergenId, type AllergenId } from './allergen';
@@ -8,13 +9,13 @@ import { ALLERGEN_IDS, isAllergenId, type AllergenId } from './allergen';
 /** The names that people give each allergy, in the syntax of TermSet. */
 const ALLERGY_NAMES: Record<AllergenId, string> = {
   milk: 'milk, dairy, diary, lactose, casein, whey, cow milk, milk|dairy product|protein',
-  peanut: 'peanut, penut, pea|ground nut, groundnut, peanut butter, nut, all nuts',
-  tree_nuts: 'tree nut, treenut, nut, all nuts',
+  peanut: 'peanut, penut, pea|ground nut, groundnut, peanut butter',
+  tree_nuts: 'tree nut, treenut',
   gluten: 'gluten, glutten, wheat, coeliac, celiac, coeliac|celiac disease',
   soy: 'soy, soya, soja, soybean, soy|soya bean',
   egg: 'egg, egg white|yolk, hen|chicken egg',
-  fish: 'fish, finfish, seafood, sea food',
-  shellfish: 'shellfish, shelfish, shell fish, crustacean, mollusc, mollusk, seafood, sea food',
+  fish: 'fish, finfish',
+  shellfish: 'shellfish, shelfish, shell fish, crustacean, mollusc, mollusk',
   sesame: 'sesame, seasame, sesame seed|oil, tahini',
 };
 
@@ -24,7 +25,11 @@ const FILLER_PATTERN =
 const EDGE_DASH_PATTERN = /^[ -]+|[ -]+$/g;
 
 const getAllergyNameIndex = createLazyGetter(() =>
-  buildPhraseIndex(ALLERGEN_IDS.map(id => ({ phrases: ALLERGY_NAMES[id], value: id }))),
+  buildPhraseIndex<AllergenId[]>([
+    ...ALLERGEN_IDS.map(id => ({ phrases: ALLERGY_NAMES[id], value: [id] })),
+    { phrases: 'nut, all nuts', value: ['peanut', 'tree_nuts'] },
+    { phrases: 'seafood, sea food', value: ['fish', 'shellfish'] },
+  ]),
 );
 
 /** Returns the AllergenIds that `allergy` names ("seafood" names two), or else `allergy` itself. */
@@ -33,10 +38,10 @@ export function normalizeAllergy(allergy: string): string[] {
     return [allergy];
   }
   const tokens = tokenizeText(allergy);
-  const allergenIds = findPhrases(getAllergyNameIndex(), tokens)
-    .filter(({ start, end }) => start === 0 && end === tokens.length)
-    .map(match => match.value);
-  return allergenIds.length > 0 ? allergenIds : [allergy];
+  const matches = removeNestedMatches(findPhrases(getAllergyNameIndex(), tokens));
+  const matchedTokenCount = sumBy(matches, ({ start, end }) => end - start);
+  const hasOnlyNames = matches.length > 0 && matchedTokenCount >= tokens.length;
+  return hasOnlyNames ? matches.flatMap(match => match.value) : [allergy];
 }
 
 /** Parses a typed list: "Dairy, kiwis" gives ['milk', 'kiwis']. It does not limit the lengths. */

@@ -18,9 +18,11 @@ export const MAX_ABSTINENCE_LENGTH = 40;
 export const START_TIME_STEP_MINUTES = 30;
 /** A fast that repeats daily leaves at least eight hours a day for eating. */
 export const MAX_REPEATED_FASTING_HOURS = 16;
-const DEFAULT_FASTING_HOURS = 6;
 const MAX_DAY_COUNT = 50;
 const MAX_FRIDAY_COUNT = 52;
+
+export const HOURS_PRESET_NAMES = ['now', 'morning', 'daytime', 'fullDay'] as const;
+type HoursPresetName = (typeof HOURS_PRESET_NAMES)[number];
 
 /** The categories that the editor offers; `meat` includes `pork`. */
 export const FAST_CATEGORIES = FOOD_CATEGORIES.filter(category => category !== 'pork');
@@ -55,11 +57,13 @@ function countRangeDays(kind: FastKind, { startDate, endDate }: DateRange): numb
   return Math.floor(countDaysBetween(startDate, endDate) / stepDays) + 1;
 }
 
-function getDefaultHours(now: Date): FastingHours {
+export function getHoursPresets(now: Date): Record<HoursPresetName, FastingHours> {
   const minute = now.getHours() * minutesInHour + now.getMinutes();
   return {
-    startMinute: minute - (minute % START_TIME_STEP_MINUTES),
-    durationHours: DEFAULT_FASTING_HOURS,
+    now: { startMinute: minute - (minute % START_TIME_STEP_MINUTES), durationHours: 6 },
+    morning: { startMinute: 6 * minutesInHour, durationHours: 6 },
+    daytime: { startMinute: 6 * minutesInHour, durationHours: 12 },
+    fullDay: { startMinute: 19 * minutesInHour, durationHours: 24 },
   };
 }
 
@@ -70,7 +74,7 @@ export function getDefaultSettings(kind: FastKind, now: Date): FastSettings {
     const lent = getUpcomingLent(kind, today);
     return { ...rules, startDate: lent.startDate, dayCount: countRangeDays(kind, lent) };
   }
-  const hours = kind === 'timed' ? getDefaultHours(now) : undefined;
+  const hours = kind === 'timed' ? getHoursPresets(now).now : undefined;
   return { ...rules, startDate: today, dayCount: DEFAULT_DAY_COUNTS[kind], hours };
 }
 

@@ -53,3 +53,15 @@ export function findPhrases<Value>(
   });
   return matches;
 }
+
+/** Removes each match that lies inside a longer one. Partly overlapping matches both remain. */
+export function removeNestedMatches<Match extends TokenRange>(matches: readonly Match[]): Match[] {
+  let coveredEnd = 0;
+  return [...matches]
+    .sort((first, second) => first.start - second.start || second.end - first.end)
+    .filter(({ end }) => {
+      const isNested = end <= coveredEnd;
+      coveredEnd = Math.max(coveredEnd, end);
+      return !isNested;
+    });
+}

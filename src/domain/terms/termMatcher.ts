@@ -3,7 +3,12 @@ import type { AllergenLevel } from '../allergens/allergen';
 import { groupBy } from '../common/arrays';
 import { createLazyGetter } from '../common/lazy';
 
-import { buildPhraseIndex, findPhrases, type PhraseMatch } from './phraseIndex';
+import {
+  buildPhraseIndex,
+  findPhrases,
+  removeNestedMatches,
+  type PhraseMatch,
+} from './phraseIndex';
 import {
   buildTextContext,
   getQualifiedClauseIndex,
@@ -17,12 +22,12 @@ import { tokenizeText } from './tokenize';
 type TermKind = keyof TermSet;
 type TermMatch = PhraseMatch<{ id: string; kind: TermKind }>;
 
-export interface Detection<Id> {
+interface Detection<Id> {
   id: Id;
   level: AllergenLevel;
 }
 
-export type TermMatcher<Id> = (text: string) => Detection<Id>[];
+type TermMatcher<Id> = (text: string) => Detection<Id>[];
 
 /** Of two terms with the same range, the one whose kind is listed first applies. */
 const TERM_KINDS: readonly TermKind[] = [
@@ -38,18 +43,6 @@ export function getHighestLevel(
   levels: readonly (AllergenLevel | undefined)[],
 ): AllergenLevel | undefined {
   return levels.includes('contains') ? 'contains' : levels.find(level => level !== undefined);
-}
-
-/** Removes each match that lies inside a longer one. Partly overlapping matches both remain. */
-function removeNestedMatches(matches: readonly TermMatch[]): TermMatch[] {
-  let coveredEnd = 0;
-  return [...matches]
-    .sort((first, second) => first.start - second.start || second.end - first.end)
-    .filter(({ end }) => {
-      const isNested = end <= coveredEnd;
-      coveredEnd = Math.max(coveredEnd, end);
-      return !isNested;
-    });
 }
 
 /**
