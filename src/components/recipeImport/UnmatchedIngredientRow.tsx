@@ -22,9 +22,10 @@ export function UnmatchedIngredientRow({
   onLeaveOut,
   onRemove,
 }: UnmatchedIngredientRowProps): ReactElement {
-  const { t } = useTranslation(['recipeImport', 'common']);
+  const { t } = useTranslation('recipeImport');
   const line = formatIngredientLine(ingredient);
   const isLeftOut = ingredient.status === 'leftOut';
+  const dismissal = isLeftOut ? 'remove' : 'leaveOut';
   return (
     <Column gap="sm" style={styles.row}>
       <Row gap="md">
@@ -43,25 +44,14 @@ export function UnmatchedIngredientRow({
           aria-label={t('result.findLabel', { line })}
           onPress={onFind}
         />
-        {isLeftOut ? (
-          <Button
-            fill
-            size="small"
-            variant="outline"
-            label={t('common:actions.remove')}
-            aria-label={t('result.removeLabel', { line })}
-            onPress={onRemove}
-          />
-        ) : (
-          <Button
-            fill
-            size="small"
-            variant="outline"
-            label={t('result.leaveOut')}
-            aria-label={t('result.leaveOutLabel', { line })}
-            onPress={onLeaveOut}
-          />
-        )}
+        <Button
+          fill
+          size="small"
+          variant="outline"
+          label={t(`result.${dismissal}`)}
+          aria-label={t(`result.${dismissal}Label`, { line })}
+          onPress={isLeftOut ? onRemove : onLeaveOut}
+        />
       </Row>
     </Column>
   );

@@ -62,7 +62,7 @@ function findCitrusPart(foodText: string, notes: string[]): string | undefined {
 }
 
 /** Rewrites "sea salt and freshly ground pepper" as "salt and pepper", and "1 chicken" as a whole one. */
-function expandIdiom(foodText: string, { amounts: [amount] }: ParsedLine): string {
+function normalizeFoodText(foodText: string, { amounts: [amount] }: ParsedLine): string {
   if (/\bsalt (?:and|&) .*pepper$/i.test(foodText)) {
     return 'salt and pepper';
   }
@@ -103,7 +103,7 @@ export function matchLine(line: ParsedLine, context: FoodContext): FoodMatch | u
   const { foodText, notes } = splitName(line.name);
   const reading = selectReading(
     findCitrusPart(foodText, notes) ??
-      (context === 'recipe' ? expandIdiom(foodText, line) : foodText),
+      (context === 'recipe' ? normalizeFoodText(foodText, line) : foodText),
     context,
   );
   // In a recipe, "potatoes, mashed" is an instruction; in a meal it is what was eaten.

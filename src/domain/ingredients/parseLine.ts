@@ -25,7 +25,7 @@ export interface ParsedLine {
 }
 
 /** Text from this point on is about a substitute, a second ingredient or a count of packages. */
-const DIGRESSION_PATTERN =
+const UNRELATED_AMOUNT_PATTERN =
   /\(\d+ \(|\b(?:or (?:use |about )?\(?\d|substitut|plus\b|from\b|(?:dissolved|soaked|mixed|beaten|cut|divided) (?:in|into|with) \d[\d /.-]*(?![\d /.-]|in|cm))/i;
 const NOTE_START_PATTERN =
   /(?:[(,;-]|\b(?:about|approx\.?|approximately|around|weighing|each)) ?$/i;
@@ -49,7 +49,7 @@ function findNotedAmounts(text: string, measurements: Measurement[], fromIndex: 
     return (
       isMassOrVolume({ quantity, unit }) &&
       NOTE_START_PATTERN.test(precedingText) &&
-      !DIGRESSION_PATTERN.test(precedingText)
+      !UNRELATED_AMOUNT_PATTERN.test(precedingText)
     );
   });
   const phrase = measurement && readAmountPhrase(text, measurements, measurement.startIndex);
