@@ -1,18 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../../constants/layout';
+import { FOCUSED_FIELD_OFFSET, RADIUS, SPACING } from '../../constants/layout';
 import { useSheetGesture } from '../../hooks/useSheetGesture';
 import { createStylesHook } from '../../hooks/useTheme';
 
 import { Banner } from './Banner';
+import { BottomInset } from './BottomInset';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { SheetHeader } from './SheetHeader';
 
 interface BottomSheetProps {
@@ -42,84 +44,73 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : () => onClose?.();
   const { gesture, translationStyle } = useSheetGesture(requestClose);
 
   return (
-    <Modal
-      transparent
-      animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={requestClose}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          style={StyleSheet.absoluteFill}
-          onPress={requestClose}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+    <ModalLayer onRequestClose={requestClose}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onPress={requestClose}
+      />
+      <SafeAreaView edges={['top']} style={styles.container}>
+        <Animated.View
+          onAccessibilityEscape={requestClose}
+          style={[styles.sheet, isFullHeight && styles.fill, translationStyle]}
         >
-          <Animated.View
-            onAccessibilityEscape={requestClose}
-            style={[
-              styles.sheet,
-              isFullHeight && styles.fill,
-              { paddingBottom: insets.bottom },
-              translationStyle,
-            ]}
-          >
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false}>
-                <SheetHeader title={title} onClose={requestClose} isCloseDisabled={!onClose} />
-              </View>
-            </GestureDetector>
-            {isFullHeight ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {isConfirmingClose && (
-              <Column gap="sm" style={styles.footer}>
-                <Banner title={t('discard.title')} />
-                <Row gap="sm" wrap>
-                  <Button
-                    fill
-                    variant="outline"
-                    label={t('discard.cancel')}
-                    onPress={() => setIsConfirmingClose(false)}
-                  />
-                  <Button fill variant="danger" label={t('discard.confirm')} onPress={onClose} />
-                </Row>
-              </Column>
-            )}
-            {Boolean(footer) && !isConfirmingClose && (
-              <Row gap="sm" wrap align="stretch" style={styles.footer}>
-                {footer}
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false}>
+              <SheetHeader title={title} onClose={requestClose} isCloseDisabled={!onClose} />
+            </View>
+          </GestureDetector>
+          {isFullHeight ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <KeyboardAwareScrollView
+              bottomOffset={FOCUSED_FIELD_OFFSET}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          )}
+          {isConfirmingClose && (
+            <Column gap="sm" style={styles.footer}>
+              <Banner title={t('discard.title')} />
+              <Row gap="sm" wrap>
+                <Button
+                  fill
+                  variant="outline"
+                  label={t('discard.cancel')}
+                  onPress={() => setIsConfirmingClose(false)}
+                />
+                <Button fill variant="danger" label={t('discard.confirm')} onPress={onClose} />
               </Row>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+            </Column>
+          )}
+          {Boolean(footer) && !isConfirmingClose && (
+            <Row gap="sm" wrap align="stretch" style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+          <BottomInset />
+        </Animated.View>
+      </SafeAreaView>
+    </ModalLayer>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  scrim: { backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingTop: SPACING.md,
+    pointerEvents: 'box-none',
+  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../constants/layout';
+import { FOCUSED_FIELD_OFFSET, SPACING } from '../../constants/layout';
 import type { ColorToken } from '../../constants/themes';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
+import { BottomInset } from './BottomInset';
 import { Row } from './Layout';
 import { StorageBanner } from './StorageBanner';
 import { ToastHost } from './ToastHost';
@@ -49,15 +50,12 @@ export function Screen({
   const { colors } = useTheme();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+    // A modal screen is outside the root provider's native view, so each screen has its own.
+    <SafeAreaProvider style={styles.screen}>
       {!isSheet && (
         <SafeAreaView edges={['top']} style={{ backgroundColor: colors[statusBarTone] }} />
       )}
-      <SafeAreaView
-        testID="screen"
-        edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']}
-        style={styles.screen}
-      >
+      <SafeAreaView testID="screen" edges={['left', 'right']} style={styles.screen}>
         {header}
         <StorageBanner />
         <View collapsable={false} style={styles.body}>
@@ -70,7 +68,8 @@ export function Screen({
           </Row>
         )}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+      {!isTab && <BottomInset />}
+    </SafeAreaProvider>
   );
 }
 
@@ -88,13 +87,14 @@ export function ScrollScreen({
   const styles = useStyles();
   return (
     <Screen {...screenProps}>
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_OFFSET}
         key={contentKey}
         {...SCREEN_SCROLL_PROPS}
         contentContainerStyle={[SCREEN_SCROLL_PROPS.contentContainerStyle, styles.content]}
       >
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '../../constants/layout';
 import { MACRO_COLORS } from '../../constants/macroColors';
@@ -9,6 +10,9 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
+
+/** In a narrower window, the target goes below the amount in all three tiles. */
+const MIN_INLINE_WINDOW_WIDTH = 375;
 
 interface MacroTileProps {
   macroKey: MacroKey;
@@ -21,6 +25,8 @@ export function MacroTile({ macroKey, eatenG, targetG }: MacroTileProps): ReactE
   const { t } = useTranslation(['home', 'common']);
   const styles = useStyles();
   const { formatNumber, formatGrams, formatNutrient } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH;
   const name = t(`common:nutrients.${macroKey}`);
   const target = formatGrams(targetG);
   return (
@@ -35,7 +41,7 @@ export function MacroTile({ macroKey, eatenG, targetG }: MacroTileProps): ReactE
       <AppText variant="caption" tone="onSummaryMuted" numberOfLines={1} adjustsFontSizeToFit>
         {name}
       </AppText>
-      <Row align="baseline" wrap style={styles.amounts}>
+      <Row align="baseline" wrap style={[styles.amounts, isStacked && styles.stacked]}>
         <AppText variant="label" weight="bold" tone="onSummary">
           {eatenG === undefined ? t('macro.unknownAmount') : formatNumber(eatenG)}
         </AppText>
@@ -55,4 +61,5 @@ export function MacroTile({ macroKey, eatenG, targetG }: MacroTileProps): ReactE
 const useStyles = createStylesHook(colors => ({
   tile: { padding: 10, borderRadius: RADIUS.tile, backgroundColor: colors.summaryTile },
   amounts: { columnGap: 3 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 }));
