@@ -2,15 +2,21 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { FREE_DAILY_PHOTO_COUNT } from '../../domain/api/analyseMeal';
+import type { VerifyPurchaseResponse } from '../../domain/api/verifyPurchase';
 import { localDateSchema, timestampSchema, type LocalDate } from '../../domain/common/dates';
+import { PURCHASE_STATUSES, type PurchaseStatus } from '../../domain/premium/purchase';
 import type { FileFormat } from '../../storage/fileFormat';
 import { selectNowMs, selectToday } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 
 const entitlementStateSchema = z.object({
+  /** A cache of the server's last answer. The functions trust only the claim in the ID token. */
   premium: z.boolean(),
   productId: z.string().optional(),
   expiresAt: timestampSchema.optional(),
+  /** The store's proof for which the server granted Premium. */
+  proof: z.string().optional(),
+  purchaseStatus: z.enum(PURCHASE_STATUSES).optional(),
   /** The successful photo analyses on `countDate`. */
   dailyPhotoCount: z.int().nonnegative(),
   countDate: localDateSchema,
@@ -33,6 +39,26 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
   reducers: {
+    entitlementVerified(
+      state,
+      { payload }: PayloadAction<VerifyPurchaseResponse & { proof: string }>,
+    ) {
+      state.premium = payload.premium;
+      state.productId = payload.productId;
+      state.expiresAt = payload.expiresAt;
+      state.proof = payload.premium ? payload.proof : undefined;
+    },
+    proofRejected(state) {
+      state.premium = false;
+      delete state.expiresAt;
+      delete state.proof;
+    },
+    purchaseStatusSet(state, { payload }: PayloadAction<PurchaseStatus>) {
+      state.purchaseStatus = payload;
+    },
+    purchaseStatusCleared(state) {
+      delete state.purchaseStatus;
+    },
     photoAnalysisCounted(state, { payload: date }: PayloadAction<LocalDate>) {
       state.dailyPhotoCount = getPhotoCount(state, date) + 1;
       state.countDate = date;
@@ -45,11 +71,27 @@ export const entitlementSlice = createSlice({
   },
 });
 
-export const { photoAnalysisCounted, photoLimitReported } = entitlementSlice.actions;
+export const {
+  entitlementVerified,
+  photoAnalysisCounted,
+  photoLimitReported,
+  proofRejected,
+  purchaseStatusCleared,
+  purchaseStatusSet,
+} = entitlementSlice.actions;
 
 export function selectIsPremium(state: RootState): boolean {
   const { premium, expiresAt } = state.entitlement;
   return premium && (expiresAt === undefined || Date.parse(expiresAt) > selectNowMs(state));
+}
+
+/** Returns the end of the current or last subscription, or undefined when there has been none. */
+export function selectPremiumExpiresAt(state: RootState): string | undefined {
+  return state.entitlement.expiresAt;
+}
+
+export function selectPurchaseStatus(state: RootState): PurchaseStatus | undefined {
+  return selectIsPremium(state) ? undefined : state.entitlement.purchaseStatus;
 }
 
 /** Returns the free photo analyses that are left today, or undefined for Premium. */
