@@ -1,5 +1,8 @@
+import { join } from 'node:path';
+
 import type { LookupBarcodeDependencies } from './lookupBarcode';
 
 export function createLookupBarcodeDependencies(): LookupBarcodeDependencies {
-  return {};
+  // In the bundle, __dirname is functions/lib.
+  return { catalogDirectory: join(__dirname, '../catalog') };
 }

@@ -12,7 +12,12 @@ import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { TextField } from '../common/TextField';
 
-export function AmountField({ editor }: { editor: PortionEditorState }): ReactElement {
+interface AmountFieldProps {
+  editor: PortionEditorState;
+  autoFocus?: boolean;
+}
+
+export function AmountField({ editor, autoFocus }: AmountFieldProps): ReactElement {
   const { t } = useTranslation(['logFood', 'common']);
   const lowerQuantity = decrementQuantity(editor.quantity);
 
@@ -28,6 +33,7 @@ export function AmountField({ editor }: { editor: PortionEditorState }): ReactEl
         error={editor.error}
         onChangeText={editor.setText}
         inputMode="decimal"
+        autoFocus={autoFocus}
         selectTextOnFocus
         trailing={
           <Row>

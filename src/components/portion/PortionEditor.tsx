@@ -23,6 +23,8 @@ export interface PortionEditorProps {
   replacedNutrients?: Nutrients;
   /** The rest of the meal, which is saved together with `item`. */
   otherItems?: readonly FoodItem[];
+  /** Focuses the amount and selects its text, so that typing replaces it. */
+  autoFocus?: boolean;
   /** Receives undefined while the amount is invalid. */
   onChange: (item: FoodItem | undefined) => void;
 }
@@ -33,6 +35,7 @@ export function PortionEditor({
   date,
   replacedNutrients,
   otherItems = [],
+  autoFocus,
   onChange,
 }: PortionEditorProps): ReactElement {
   const formatPortion = usePortionText();
@@ -45,7 +48,7 @@ export function PortionEditor({
         caption={formatPortion(currentItem)}
         leading={<FoodTile item={currentItem} size={SUMMARY_TILE_SIZE} />}
       />
-      <AmountField editor={editor} />
+      <AmountField editor={editor} autoFocus={autoFocus} />
       {date !== undefined && (
         <DayEffectCard
           date={date}

@@ -14,6 +14,7 @@ const MACRO_EXCESS_KCAL = 20;
 export const customFoodSchema = z.object({
   id: z.string(),
   item: foodItemSchema,
+  /** The key from parseBarcode. */
   barcode: z.string().optional(),
 });
 export type CustomFood = z.infer<typeof customFoodSchema>;

@@ -7,12 +7,12 @@ import type { ManualFoodInput } from '../../domain/food/customFood';
 import { MAX_PORTION_KCAL } from '../../domain/logFood/quickCalories';
 import type { MacroKey } from '../../domain/nutrition/nutrients';
 import { parsePortionInput } from '../../domain/portion/portionInput';
+import { useBarcodeField } from '../barcode/useBarcodeField';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useServices } from '../useServices';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_PORTION_LENGTH = 40;
-const BARCODE_PATTERN = /^(\d{8,14})?$/;
 
 export const KCAL_RULES = { min: 0, max: MAX_PORTION_KCAL, unit: 'kcal' };
 export const MACRO_RULES = { min: 0, max: 2500, unit: 'g' };
@@ -33,6 +33,7 @@ export interface ManualFoodValues extends ManualFoodInput {
 export function useManualFoodSchema(): z.ZodType<ManualFoodValues, ManualFoodFields> {
   const { t } = useTranslation('logFood');
   const fields = useFieldSchemas();
+  const barcodeField = useBarcodeField();
   const locale = useServices().deviceInfo.getLocale();
 
   return useMemo(
@@ -41,9 +42,9 @@ export function useManualFoodSchema(): z.ZodType<ManualFoodValues, ManualFoodFie
         name: fields.buildTextField(MAX_NAME_LENGTH),
         barcode: z
           .string()
-          .overwrite(text => text.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
-          .regex(BARCODE_PATTERN, t('manual.barcodeInvalid'))
-          .transform(digits => digits || undefined),
+          .transform(text => text.trim() || undefined)
+          .pipe(barcodeField.optional())
+          .transform(barcode => barcode?.key),
         amount: fields.buildOptionalTextField(MAX_PORTION_LENGTH).transform((text, context) => {
           const result = parsePortionInput(text ?? '', locale);
           if (result.isValid) {
@@ -59,6 +60,6 @@ export function useManualFoodSchema(): z.ZodType<ManualFoodValues, ManualFoodFie
         allergenIds: z.array(allergenIdSchema),
         shouldKeep: z.boolean(),
       }),
-    [fields, locale, t],
+    [barcodeField, fields, locale, t],
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllergenBanner } from '../../components/allergens/AllergenBanner';
-import { Banner } from '../../components/common/Banner';
+import { ManualBarcodeBanner } from '../../components/barcode/ManualBarcodeBanner';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Layout';
 import { ScrollScreen } from '../../components/common/Screen';
@@ -50,14 +50,7 @@ export function ManualEntryScreen(): ReactElement {
       }
     >
       {!isEditing && <OtherDateBadge date={params.date} />}
-      {params.barcode !== undefined && (
-        <Banner
-          tint="water"
-          icon="barcode-off"
-          title={t('manual.notFoundTitle')}
-          message={t('manual.notFoundMessage')}
-        />
-      )}
+      <ManualBarcodeBanner {...params} />
       <ManualIdentityFields form={form} />
       {!isEditing && <FastConflictNotice items={previewItems} date={params.date} />}
       <ManualNutrientFields form={form} />

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { getBarcodeKey } from '../../domain/barcode/barcode';
 import { upsertById } from '../../domain/common/arrays';
 import { customFoodSchema, type CustomFood } from '../../domain/food/customFood';
 import {
@@ -42,8 +43,10 @@ export const foodLibrarySlice = createSlice({
     selectCustomFoods: state => state.customFoods,
     selectCustomFoodById: (state, id: string | undefined) =>
       state.customFoods.find(food => food.id === id),
-    selectCustomFoodByBarcode: (state, barcode: string) =>
-      state.customFoods.find(food => food.barcode === barcode),
+    selectCustomFoodByBarcode: (state, barcode: string) => {
+      const key = getBarcodeKey(barcode);
+      return key === undefined ? undefined : state.customFoods.find(food => food.barcode === key);
+    },
     selectStoredFavourites: state => state.favourites,
     selectIsFavourite: (state, food: LoggableFood) =>
       state.favourites.map(getFoodKey).includes(getFoodKey(food)),
