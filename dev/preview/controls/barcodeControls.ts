@@ -1,9 +1,11 @@
 import { SAMPLE_RECORDS, UNKNOWN_BARCODE } from '../../sampleData/sampleProducts';
 import type { BrowserServices } from '../browserServices';
+import { CameraImage } from '../CameraImage';
 
 import type { DevControl } from './devControl';
 
 export function createBarcodeControls({ barcodeScanner }: BrowserServices): DevControl[] {
+  barcodeScanner.CameraImage = CameraImage;
   const buildScanOption = (code: string) => () => barcodeScanner.scanCode(code);
   return [
     {
