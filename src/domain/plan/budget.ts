@@ -17,25 +17,28 @@ export interface PlanPeriod {
 /** Amounts are in minor units. */
 export interface BudgetSummary {
   cost: number;
+  /** The share of the weekly budget for `dayCount` days. */
   budget: number;
+  dayCount: number;
   shortfall: number;
   /** The foods that `cost` omits because their price is unknown. */
   unpricedNames: string[];
 }
 
-/** Returns the share of the weekly budget for the dates that can be planned or have a meal. */
-function calculatePeriodBudget({ dates, meals, budgetPerWeek }: PlanPeriod): number {
-  const dayCount = new Set([...dates, ...meals.map(meal => meal.date)]).size;
-  return Math.round((budgetPerWeek * dayCount) / DAYS_PER_WEEK);
+/** Returns the number of dates that can be planned or have a meal. */
+function countBudgetDays({ dates, meals }: PlanPeriod): number {
+  return new Set([...dates, ...meals.map(meal => meal.date)]).size;
 }
 
 export function summarizeBudget(period: PlanPeriod, context: CostContext): BudgetSummary {
   const lines = buildPlanLines(period.meals, context, 'metric');
   const cost = sumBy(lines, line => line.estCost ?? 0);
-  const budget = calculatePeriodBudget(period);
+  const dayCount = countBudgetDays(period);
+  const budget = Math.round((period.budgetPerWeek * dayCount) / DAYS_PER_WEEK);
   return {
     cost,
     budget,
+    dayCount,
     shortfall: Math.max(0, cost - budget),
     unpricedNames: lines.filter(line => line.estCost === undefined).map(line => line.name),
   };

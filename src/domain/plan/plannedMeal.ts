@@ -7,10 +7,11 @@ import {
   localDateSchema,
   type LocalDate,
 } from '../common/dates';
-import { MEAL_SLOTS, mealSlotSchema } from '../diary/mealSlot';
+import { MEAL_SLOTS, mealSlotSchema, type MealSlot } from '../diary/mealSlot';
 import { SERVING_STEP } from '../household/portions';
 
 export const MAX_SERVINGS = 8;
+export const MAX_NOTE_LENGTH = 200;
 /** Cooked food is not planned for later than this many days after it is made. */
 const MAX_LEFTOVER_AGE_DAYS = 3;
 
@@ -39,12 +40,23 @@ export const plannedMealSchema = z.object({
 });
 export type PlannedMeal = z.infer<typeof plannedMealSchema>;
 
+type SlottedMeal = Pick<PlannedMeal, 'slot'>;
+
+export function compareSlots(first: SlottedMeal, second: SlottedMeal): number {
+  return MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot);
+}
+
+/** Returns the slot that a new meal is offered for: the first one without a meal, else `snack`. */
+export function getDefaultSlot(dayMeals: readonly SlottedMeal[]): MealSlot {
+  return MEAL_SLOTS.find(slot => !dayMeals.some(meal => meal.slot === slot)) ?? 'snack';
+}
+
 /** Orders meals by date, then by slot. */
 export function compareMeals(first: PlannedMeal, second: PlannedMeal): number {
   if (first.date !== second.date) {
     return first.date < second.date ? -1 : 1;
   }
-  return MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot);
+  return compareSlots(first, second);
 }
 
 export function listWeekMeals(meals: readonly PlannedMeal[], weekStart: LocalDate): PlannedMeal[] {
@@ -72,4 +84,9 @@ export function findLeftoverSource(
 /** Returns the later meals that are cooked together with `meal`. */
 export function listLeftoverMeals(meal: PlannedMeal, meals: readonly PlannedMeal[]): PlannedMeal[] {
   return meals.filter(other => findLeftoverSource(other, [meal]));
+}
+
+/** The recipe and the portion of a meal are final once it is logged or its date has passed. */
+export function isMealEditable(meal: PlannedMeal, today: LocalDate): boolean {
+  return meal.date >= today && meal.loggedEntryId === undefined;
 }

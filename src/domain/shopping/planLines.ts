@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 
 import { GROCERIES } from '../../data/groceries/groceries';
 import { groupBy } from '../common/arrays';
+import { sumBy } from '../common/math';
 import { capitalizeText } from '../common/text';
 import type { UnitSystem } from '../common/units';
 import type { CostContext } from '../plan/planContext';
@@ -20,6 +21,7 @@ import type { ShoppingItem } from './shoppingItem';
 export interface PlanLine extends Pick<ShoppingItem, 'name' | 'quantity' | 'aisle' | 'estCost'> {
   /** Identifies the food across weeks. */
   itemKey: string;
+  magnitude: number;
   /** The amount that the recipes use, which `quantity` covers. */
   usedQuantity: string;
   /** The quantity that `price` buys. */
@@ -37,6 +39,7 @@ function buildGroceryLine(line: BasketLine, units: UnitSystem): PlanLine {
     itemKey: line.groceryId,
     name: capitalizeText(measure.unit === 'piece' ? pluralize.plural(name) : name),
     quantity: formatPackQuantity(packCount, grocery, units),
+    magnitude: packCount,
     usedQuantity: formatCookAmount(
       line.usedPackCount * getPackEdibleGrams(grocery),
       measure,
@@ -68,6 +71,8 @@ function buildUnlistedLines(
       itemKey,
       name: capitalizeText(name),
       quantity,
+      // An amount without a weight counts in multiples of itself.
+      magnitude: sumBy(foodUses, use => (use.ingredient.item?.grams || 1) * use.factor),
       usedQuantity: quantity,
       aisle: estimateAisle(foodUses[0]?.ingredient.item?.foodId),
       estCost: price,

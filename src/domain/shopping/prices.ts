@@ -18,6 +18,9 @@ export const CURRENCY_PRICE_FACTORS: Record<Currency, number> = {
   AUD: 1.5,
 };
 
+/** In major currency units. */
+export const PRICE_RANGE = { min: 0, max: 1000 };
+
 export const priceOverrideSchema = z.object({
   /** The `itemKey` of a shopping line. */
   id: z.string(),

@@ -12,7 +12,7 @@ export interface ShoppingRow {
   item: ShoppingItem;
   /** Absent for an item that the user added. */
   line?: PlanLine;
-  /** The quantity at the time that the item was marked, when the plan has changed it since. */
+  /** The quantity at the time that the item was marked, when the plan has increased it since. */
   previousQuantity?: string;
 }
 
@@ -36,15 +36,26 @@ export interface ShoppingListRequest {
 }
 
 function buildPlanRow(line: PlanLine, { weekStart, savedItems }: ShoppingListRequest): ShoppingRow {
-  const { name, quantity, aisle, estCost } = line;
+  const { name, quantity, magnitude, aisle, estCost } = line;
   const id = `${weekStart}:${line.itemKey}`;
   const savedItem = savedItems.find(item => item.id === id);
   const { checked = false, isInStock = false } = savedItem ?? {};
-  const hasChanged = (checked || isInStock) && savedItem?.quantity !== quantity;
+  const hasIncreased = magnitude > (savedItem?.magnitude ?? 0) && quantity !== savedItem?.quantity;
   return {
-    item: { id, weekStart, name, quantity, aisle, estCost, checked, isInStock, source: 'plan' },
+    item: {
+      id,
+      weekStart,
+      name,
+      quantity,
+      magnitude,
+      aisle,
+      estCost,
+      checked,
+      isInStock,
+      source: 'plan',
+    },
     line,
-    previousQuantity: hasChanged ? savedItem?.quantity : undefined,
+    previousQuantity: (checked || isInStock) && hasIncreased ? savedItem?.quantity : undefined,
   };
 }
 

@@ -1,5 +1,37 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { appForegrounded, dateChanged, selectToday } from '../device/deviceSlice';
+import { recordRemoved, recordSaved } from '../diary/diarySlice';
+import type { RootState } from '../rootReducer';
 import type { AppStartListening } from '../storeTypes';
 
+import { loggedEntryChanged, pastWeeksPruned } from './planSlice';
+
+/** Searches every loaded month, because the user can move an entry to another date. */
+function findLoggedEntryId(state: RootState, mealId: string): string | undefined {
+  return Object.values(state.diary.months)
+    .flatMap(month => Object.values(month))
+    .flatMap(day => day.foods)
+    .find(entry => entry.plannedMealId === mealId)?.id;
+}
+
 export function addPlanListeners(startListening: AppStartListening): void {
-  void startListening;
+  startListening({
+    matcher: isAnyOf(appForegrounded, dateChanged),
+    effect: (_action, { dispatch, getState }) => {
+      dispatch(pastWeeksPruned({ today: selectToday(getState()) }));
+    },
+  });
+
+  for (const actionCreator of [recordSaved, recordRemoved]) {
+    startListening({
+      actionCreator,
+      effect: ({ payload }, { dispatch, getState }) => {
+        const mealId = payload.collection === 'foods' ? payload.record.plannedMealId : undefined;
+        if (mealId !== undefined) {
+          dispatch(loggedEntryChanged({ mealId, entryId: findLoggedEntryId(getState(), mealId) }));
+        }
+      },
+    });
+  }
 }
