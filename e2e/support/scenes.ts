@@ -3,8 +3,10 @@ import { test, type Page } from '@playwright/test';
 import type { PreviewSetup } from '../../dev/preview/previewDriver';
 import { NOW } from '../../dev/sampleData/builders';
 import type { StoredData } from '../../dev/sampleData/storedData';
+import { MAX_FONT_SCALE } from '../../src/constants/typography';
 import { THEME_NAMES, type ThemeName } from '../../src/domain/profile/profile';
 
+import { applyFontScale, findControlViolations } from './accessibility';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './browser';
 import { navigateTo, openPreview } from './preview';
 
@@ -65,7 +67,7 @@ async function saveFullHeightScreenshot(page: Page, name: string) {
   }
 }
 
-/** Writes AREA/SCENE.VARIANT.png for the three themes, the full scroll height and the small phone. */
+/** Writes AREA/SCENE.VARIANT.png for each theme, the full height, the small phone and 200% text. */
 export function defineScenes(area: string, scenes: Record<string, Scene>) {
   for (const [sceneName, scene] of Object.entries(scenes)) {
     const name = `${area}/${sceneName}`;
@@ -75,12 +77,18 @@ export function defineScenes(area: string, scenes: Record<string, Scene>) {
         await applyTheme(page, theme);
         await saveScreenshot(page, `${name}.${theme}`);
       }
+      (await findControlViolations(page)).forEach(violation =>
+        console.log(`A11Y ${name}: ${violation}`),
+      );
       await applyTheme(page, 'light');
       await saveFullHeightScreenshot(page, `${name}.full`);
       if (!scene.stressData) {
         await page.setViewportSize(SMALL_PHONE_VIEWPORT);
         await saveScreenshot(page, `${name}.small`);
       }
+      await page.setViewportSize(PHONE_VIEWPORT);
+      await applyFontScale(page, MAX_FONT_SCALE);
+      await saveScreenshot(page, `${name}.large_text`);
     });
     if (scene.stressData) {
       test(`${name} with stressData`, async ({ page }) => {

@@ -21,5 +21,17 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
+/** Large text scales less than body text, as in both platforms' own type scales. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.25,
+  title: 1.4,
+  heading: 1.5,
+  subheading: 1.7,
+  label: MAX_FONT_SCALE,
+  body: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+};
+/** For text in one of several narrow columns. */
+export const COLUMN_MAX_FONT_SCALE = 1.6;
 /** For text inside a shape of fixed size, such as a ring or the tab bar. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;

@@ -4,7 +4,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorToken } from '../../constants/themes';
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
@@ -37,7 +37,7 @@ export function AppText({
   const lineHeight = Math.max(useContext(LineHeightContext), TEXT_VARIANTS[variant].lineHeight);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,

@@ -51,6 +51,7 @@ export function BottomSheet({
   return (
     <ModalLayer onRequestClose={requestClose}>
       <Pressable
+        aria-hidden
         accessible={false}
         focusable={false}
         style={[StyleSheet.absoluteFill, styles.scrim]}

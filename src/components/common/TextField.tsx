@@ -42,7 +42,11 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  // Undefined until the field is first focused.
+  const [isFocused, setIsFocused] = useState<boolean>();
+  // iOS ignores selectTextOnFocus for autoFocus, but applies an initial selection.
+  const isInitiallySelected =
+    inputProps.autoFocus && inputProps.selectTextOnFocus && isFocused === undefined;
   return (
     <Column gap="xs" fill={fill}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
@@ -62,6 +66,7 @@ export function TextField({
           cursorColor={colors.action}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          selection={isInitiallySelected ? { start: 0, end: inputProps.value?.length } : undefined}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -27,7 +27,7 @@ export function Greeting({
         <AppText variant="caption" tone="textMuted">
           {formatDate(today, 'full')}
         </AppText>
-        <AppText role="heading" variant="subheading" numberOfLines={2}>
+        <AppText role="heading" variant="subheading" numberOfLines={3}>
           {nickname ? t('greeting.withName', { greeting, name: nickname }) : greeting}
         </AppText>
       </Column>

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '../../constants/layout';
 import { MACRO_COLORS } from '../../constants/macroColors';
+import { COLUMN_MAX_FONT_SCALE } from '../../constants/typography';
 import type { MacroKey } from '../../domain/nutrition/nutrients';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -38,7 +39,11 @@ export function MacroTile({ macroKey, eatenG, targetG }: MacroTileProps): ReactE
       justify="space-between"
       style={styles.tile}
     >
-      <AppText variant="caption" tone="onSummaryMuted" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="caption"
+        tone="onSummaryMuted"
+        maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+      >
         {name}
       </AppText>
       <Row align="baseline" wrap style={[styles.amounts, isStacked && styles.stacked]}>

@@ -3,6 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CURRENCIES, HOUSEHOLD_SIZE_RANGE } from '../../../domain/profile/profile';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectMinHouseholdSize } from '../../../store/household/householdSelectors';
 import { FieldLabel } from '../../common/FieldLabel';
 import { FormTextField } from '../../common/FormTextField';
 import { Column } from '../../common/Layout';
@@ -24,6 +26,7 @@ export function HouseholdFields({ form: { control } }: FieldsProps): ReactElemen
     control,
     name: 'currency',
   }).field;
+  const minSize = useAppSelector(selectMinHouseholdSize);
   return (
     <>
       <ListCard>
@@ -33,7 +36,8 @@ export function HouseholdFields({ form: { control } }: FieldsProps): ReactElemen
           leading={<IllustrationTile name="house-with-garden" tint="warning" />}
           trailing={
             <Stepper
-              {...HOUSEHOLD_SIZE_RANGE}
+              min={minSize}
+              max={HOUSEHOLD_SIZE_RANGE.max}
               label={t('household.sizeLabel')}
               value={size}
               onChange={setSize}
