@@ -3,7 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { APPLICATION_ID, PREMIUM_PRODUCT_ID } from '../../src/domain/premium/product';
 
-const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+const AUTHORITY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-384', hash: 'SHA-384' };
+const LEAF_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const ASN1_NULL = Uint8Array.of(5, 0);
 
 export const FUTURE_MS = Date.now() + 30 * millisecondsInDay;
@@ -11,12 +12,17 @@ export const PAST_MS = Date.now() - 30 * millisecondsInDay;
 
 export type TestChain = Awaited<ReturnType<typeof generateChain>>;
 
+interface CertificateOptions {
+  algorithm?: typeof LEAF_ALGORITHM;
+  extensions: Extension[];
+  issuer?: { name: string; keys: CryptoKeyPair };
+}
+
 async function generateCertificate(
   name: string,
-  extensions: Extension[],
-  issuer?: { name: string; keys: CryptoKeyPair },
+  { algorithm = AUTHORITY_ALGORITHM, extensions, issuer }: CertificateOptions,
 ) {
-  const keys = await crypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
+  const keys = await crypto.subtle.generateKey(algorithm, true, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.create({
     subject: `CN=${name}`,
     issuer: `CN=${issuer?.name ?? name}`,
@@ -24,7 +30,7 @@ async function generateCertificate(
     notAfter: new Date(FUTURE_MS),
     publicKey: keys.publicKey,
     signingKey: (issuer?.keys ?? keys).privateKey,
-    signingAlgorithm: ALGORITHM,
+    signingAlgorithm: AUTHORITY_ALGORITHM,
     extensions,
   });
   return { name, keys, base64: certificate.toString('base64') };
@@ -36,20 +42,21 @@ export async function generateChain({
   intermediateOid = '1.2.840.113635.100.6.2.1',
   isIntermediateAuthority = true,
 } = {}) {
-  const root = await generateCertificate('Test root', [new BasicConstraintsExtension(true)]);
-  const intermediate = await generateCertificate(
-    'Test intermediate',
-    [
+  const root = await generateCertificate('Test root', {
+    extensions: [new BasicConstraintsExtension(true)],
+  });
+  const intermediate = await generateCertificate('Test intermediate', {
+    extensions: [
       new BasicConstraintsExtension(isIntermediateAuthority),
       new Extension(intermediateOid, false, ASN1_NULL),
     ],
-    root,
-  );
-  const leaf = await generateCertificate(
-    'Test leaf',
-    [new Extension(leafOid, false, ASN1_NULL)],
-    intermediate,
-  );
+    issuer: root,
+  });
+  const leaf = await generateCertificate('Test leaf', {
+    algorithm: LEAF_ALGORITHM,
+    extensions: [new Extension(leafOid, false, ASN1_NULL)],
+    issuer: intermediate,
+  });
   return {
     root: root.base64,
     intermediate: intermediate.base64,
@@ -74,6 +81,6 @@ export async function signTransaction(
   const signingInput = [{ alg: 'ES256', x5c: [leaf, intermediate, root] }, transaction]
     .map(part => Buffer.from(JSON.stringify(part)).toString('base64url'))
     .join('.');
-  const signature = await crypto.subtle.sign(ALGORITHM, signingKey, Buffer.from(signingInput));
+  const signature = await crypto.subtle.sign(LEAF_ALGORITHM, signingKey, Buffer.from(signingInput));
   return `${signingInput}.${Buffer.from(signature).toString('base64url')}`;
 }
