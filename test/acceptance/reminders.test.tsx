@@ -103,6 +103,15 @@ describe('times', () => {
     expect(notifications.deliverNext('meals').timestampMs).toBe(Date.parse(`${TOMORROW}T12:15`));
   });
 
+  test('saving the time of a disabled reminder enables it', async () => {
+    await openReminders([]);
+    await pressButton(/^Daily verse, /);
+
+    await saveTime('6');
+
+    expect(screen.getByRole('switch', { name: 'Daily verse' })).toBeChecked();
+  });
+
   test('a changed plan weekday is kept after a relaunch', async () => {
     const services = await openReminders(['plan']);
     await pressButton(/^Weekly plan email, Sunday/);

@@ -15,6 +15,6 @@ const APPEARANCE: Record<ReminderKind, { name: IllustrationName; tint: Tint }> =
   plan: { name: 'spiral-calendar', tint: 'action' },
 };
 
-export function ReminderTile({ kind, size }: { kind: ReminderKind; size?: number }): ReactElement {
-  return <IllustrationTile {...APPEARANCE[kind]} size={size} />;
+export function ReminderTile({ kind }: { kind: ReminderKind }): ReactElement {
+  return <IllustrationTile {...APPEARANCE[kind]} />;
 }
