@@ -1,3 +1,5 @@
+import { groupBy } from '../../domain/common/arrays';
+import type { LocalDate } from '../../domain/common/dates';
 import { getDailyPassage } from '../../domain/faith/dailyVerse';
 import type { Profile } from '../../domain/profile/profile';
 import { getGlassMl, type ReminderPayload } from '../../domain/reminders/reminderPayload';
@@ -23,6 +25,8 @@ const CHANNEL_IDS = {
 
 const t = i18n.getFixedT(null, 'reminders');
 
+type NotificationText = Pick<NotificationContent, 'title' | 'body' | 'actionLabel'>;
+
 interface TextContext {
   profile: Profile;
   streak: Streak;
@@ -34,15 +38,19 @@ function buildChannel(kind: ReminderKind): NotificationContent['channel'] {
   return { id, name: t(`channels.${id}`) };
 }
 
-function buildText(
-  { kind, date }: Reminder,
+function buildVerseText(date: LocalDate): NotificationText {
+  const { reference, text } = getDailyPassage(date);
+  return { title: reference, body: text };
+}
+
+/** Returns the text that all reminders of `kind` share; undefined for the verse, which varies by date. */
+function buildSharedText(
+  kind: ReminderKind,
   { profile: { units, currency }, streak, locale }: TextContext,
-): Pick<NotificationContent, 'title' | 'body' | 'actionLabel'> {
+): NotificationText | undefined {
   switch (kind) {
-    case 'verse': {
-      const { reference, text } = getDailyPassage(date);
-      return { title: reference, body: text };
-    }
+    case 'verse':
+      return undefined;
     case 'milestone': {
       const dayCount = streak.current + 1;
       return {
@@ -63,13 +71,19 @@ function buildText(
   }
 }
 
-export function buildReminderNotification(
-  reminder: Reminder,
+/** Translates once for each kind, because translation is the main cost of rescheduling. */
+export function buildReminderNotifications(
+  reminders: readonly Reminder[],
   context: TextContext,
-): ScheduledNotification {
-  const { kind, date, timestampMs } = reminder;
-  const payload: ReminderPayload = { kind, date, units: context.profile.units };
-  return { ...buildText(reminder, context), channel: buildChannel(kind), payload, timestampMs };
+): ScheduledNotification[] {
+  return [...groupBy(reminders, reminder => reminder.kind)].flatMap(([kind, kindReminders]) => {
+    const channel = buildChannel(kind);
+    const sharedText = buildSharedText(kind, context);
+    return kindReminders.map(({ date, timestampMs }) => {
+      const payload: ReminderPayload = { kind, date, units: context.profile.units };
+      return { ...(sharedText ?? buildVerseText(date)), channel, payload, timestampMs };
+    });
+  });
 }
 
 export function buildWaterFailureNotification(payload: ReminderPayload): NotificationContent {

@@ -6,7 +6,7 @@ import { selectOptionalProfile, selectProfile } from '../profile/profileSlice';
 import type { AppThunk } from '../storeTypes';
 import { selectStreak } from '../streak/streakSlice';
 
-import { buildReminderNotification } from './reminderNotifications';
+import { buildReminderNotifications } from './reminderNotifications';
 import { selectReminderSchedule } from './reminderSelectors';
 
 function loadSchedule(): AppThunk<Promise<ScheduledNotification[]>> {
@@ -23,9 +23,7 @@ function loadSchedule(): AppThunk<Promise<ScheduledNotification[]>> {
       streak: selectStreak(state),
       locale: deviceInfo.getLocale(),
     };
-    return selectReminderSchedule(state, now.getTime()).map(reminder =>
-      buildReminderNotification(reminder, context),
-    );
+    return buildReminderNotifications(selectReminderSchedule(state, now.getTime()), context);
   };
 }
 
