@@ -2,10 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { concurrently } from 'concurrently';
 
-import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings';
-
 import { runCommand } from './runCommand';
-import { EMULATOR_ENVIRONMENT, EXPO_ENVIRONMENT } from './toolEnvironment';
+import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT, EXPO_ENVIRONMENT } from './toolEnvironment';
 
 const METRO_PORT = 8081;
 const PREVIEW_URL = `http://localhost:${METRO_PORT}/preview.html`;
@@ -26,7 +24,7 @@ const { result } = concurrently(
     { name: 'functions', command: 'npm run --silent functions:build:dev -- --watch=forever' },
     {
       name: 'emulators',
-      command: `firebase emulators:start --only auth,functions --config dev/firebase.json --project ${EMULATOR_PROJECT_ID}`,
+      command: `firebase emulators:start --only auth,functions ${EMULATOR_ARGUMENTS}`,
       env: EMULATOR_ENVIRONMENT,
     },
     { name: 'model', command: 'tsx watch --clear-screen=false dev/modelServer/main.ts' },

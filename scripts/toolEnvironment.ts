@@ -1,4 +1,8 @@
-/** Stops the Expo and Firebase command-line tools from contacting a host outside this machine. */
+import { EMULATOR_PROJECT_ID } from '../dev/emulatorSettings';
+
+export const EMULATOR_ARGUMENTS = `--config dev/firebase.json --project ${EMULATOR_PROJECT_ID}`;
+
+/** These variables disable the update checks, downloads and telemetry of the two CLIs. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
