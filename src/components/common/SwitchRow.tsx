@@ -6,7 +6,10 @@ import { useTheme } from '../../hooks/useTheme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'leading' | 'onPress' | 'aria-label'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
 }

@@ -9,6 +9,7 @@ import {
   MAX_ALLERGY_LENGTH,
   type AllergenId,
 } from '../../domain/allergens/allergen';
+import { isUnknownAllergy } from '../../domain/allergens/allergySpelling';
 import { parseAllergies } from '../../domain/allergens/normalizeAllergy';
 import { removeDuplicates, toggleValue } from '../../domain/common/arrays';
 import { Chip } from '../common/Chip';
@@ -41,6 +42,7 @@ export function AllergyPicker({ allergies, onChange }: AllergyPickerProps): Reac
     allergies.filter(allergy => !isAllergenId(allergy)).join(', '),
   );
   const typedAllergies = parseAllergies(otherText);
+  const unknownAllergy = typedAllergies.find(isUnknownAllergy);
 
   function updateAllergies(ids: AllergenId[], text: string): void {
     setSelectedIds(ids);
@@ -64,7 +66,11 @@ export function AllergyPicker({ allergies, onChange }: AllergyPickerProps): Reac
       <TextField
         label={t('allergies.otherLabel')}
         placeholder={t('allergies.otherPlaceholder')}
-        hint={t('allergies.otherHint')}
+        hint={
+          unknownAllergy === undefined
+            ? t('allergies.otherHint')
+            : t('allergies.unknown', { name: unknownAllergy })
+        }
         error={
           allergiesSchema.safeParse(typedAllergies).success
             ? undefined

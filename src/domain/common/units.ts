@@ -10,6 +10,8 @@ export const GRAMS_PER_OZ = 28.349523125;
 export const ML_PER_FL_OZ = 29.5735295625;
 export const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
+
+export const KJ_PER_KCAL = 4.184;
 export const MINOR_UNITS_PER_MAJOR = 100;
 
 export interface FeetAndInches {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { LocalDate } from '../../domain/common/dates';
+import { addLocalDays, toLocalDate, type LocalDate } from '../../domain/common/dates';
 import { FAST_KINDS, type FastKind } from '../../domain/fasts/fast';
 import { isShownOnHome } from '../../domain/fasts/fastProgress';
 import {
@@ -69,8 +69,11 @@ export const selectAvailableFastKinds = createSelector(
 
 /** Fasting hours stop applying when a profile change disallows timed fasts, so reminders resume. */
 export function selectIsFastingAt(state: RootState, instantMs: number): boolean {
+  // Fasting hours that start on endDate can run into the next day.
+  const previousDate = addLocalDays(toLocalDate(new Date(instantMs)), -1);
   return (
-    selectFasts(state).some(fast => findFastingRange(fast, instantMs)) &&
-    selectIsTimedFastAllowed(state)
+    selectFasts(state).some(
+      fast => fast.endDate >= previousDate && findFastingRange(fast, instantMs),
+    ) && selectIsTimedFastAllowed(state)
   );
 }
