@@ -10,7 +10,11 @@ const DATE = '2027-01-09';
 const PLOT_CENTRE_RATIO = 0.55;
 
 async function openChart(page: Page, name: RegExp) {
-  const foods = [buildEntry({ date: DATE, items: [buildItem({ name: 'Saturday stew' })] })];
+  const foods = [
+    buildEntry({ date: DATE, items: [buildItem({ name: 'Saturday stew' })] }),
+    // Without an entry, the next day would offer to copy the stew.
+    buildEntry({ date: '2027-01-10' }),
+  ];
   await openPreview(page, {
     now: NOW,
     data: { diary: { foods, weights: [buildWeightEntry({ date: DATE })] } },

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { buildEntry, buildItem, buildTargets, TODAY } from '../../dev/sampleData/builders';
+import {
+  buildEntry,
+  buildItem,
+  buildTargets,
+  buildWorkout,
+  TODAY,
+} from '../../dev/sampleData/builders';
 import { buildAthleteData } from '../../dev/sampleData/sampleProfiles';
 import type { StoredData } from '../../dev/sampleData/storedData';
 import { addLocalDays, countDaysBetween } from '../../src/domain/common/dates';
@@ -11,7 +17,7 @@ import { defineScenes, type Scene } from '../support/scenes';
 /** Shows every chart in the screenshot of each theme. */
 const ALL_CHARTS_HEIGHT = 2150;
 const WEEK = buildPeriod('week', TODAY);
-const DAY_DATA = buildAthleteData(TODAY, 1);
+const DAY_DATA = { diary: { ...buildAthleteData(TODAY, 1).diary, workouts: [buildWorkout()] } };
 const WEEK_DATA = buildAthleteData(TODAY, 7);
 const MONTH_DATA = buildAthleteData(TODAY, 45);
 const YEAR_DATA = buildAthleteData(TODAY, 365);
@@ -62,8 +68,14 @@ function buildChartScene(data: StoredData, periodName: string): Scene {
 async function openYearWithReadFault(page: Page, fault: 'timeout' | 'error') {
   await page.getByText('Weekly review').waitFor();
   await page.evaluate(faultKind => {
-    window.previewDriver.services.fileSystem.hasPath = () =>
-      faultKind === 'error' ? Promise.reject(new Error('EIO')) : new Promise(() => {});
+    const { fileSystem } = window.previewDriver.services;
+    const hasPath = fileSystem.hasPath.bind(fileSystem);
+    fileSystem.hasPath = path => {
+      if (!path.includes('diary')) {
+        return hasPath(path);
+      }
+      return faultKind === 'error' ? Promise.reject(new Error('EIO')) : new Promise(() => {});
+    };
   }, fault);
   await clickControl(page, 'radio', 'Year');
 }

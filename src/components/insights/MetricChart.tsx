@@ -7,7 +7,6 @@ import type { PeriodKind } from '../../domain/insights/period';
 import { useChartTheme } from '../../hooks/insights/useChartTheme';
 import { useMetricFormatters } from '../../hooks/insights/useMetricFormatters';
 import { usePeriodFormatters } from '../../hooks/insights/usePeriodFormatters';
-import { useFormatters } from '../../hooks/useFormatters';
 
 import { ChartColumn } from './ChartColumn';
 import { ChartFrame } from './ChartFrame';
@@ -30,8 +29,7 @@ interface MetricChartProps {
  */
 export function MetricChart({ series, kind, summary, onSelect }: MetricChartProps): ReactElement {
   const theme = useChartTheme();
-  const { formatNumber } = useFormatters();
-  const { convertToDisplayUnit } = useMetricFormatters();
+  const { convertToDisplayUnit, formatAxisValue } = useMetricFormatters();
   const { formatAxisDate } = usePeriodFormatters(kind);
   const { metric, points } = series;
   const maxValue = Math.max(1, ...points.flatMap(point => [point.value ?? 0, point.target ?? 0]));
@@ -53,7 +51,7 @@ export function MetricChart({ series, kind, summary, onSelect }: MetricChartProp
           theme={theme}
           accessibilityLabel={summary}
           formatXLabel={date => formatAxisDate(String(date))}
-          formatYLabel={value => formatNumber(value, 1)}
+          formatYLabel={value => formatAxisValue(metric, value)}
           selectionAnimation={false}
           interaction={{ mode: 'tap', onSelect: event => onSelect(String(event.x)) }}
           renderBar={({ bar }) =>

@@ -23,6 +23,8 @@ const DOT_RADII: Record<PeriodKind, number> = { week: 3.5, month: 2.5, year: 2.5
 /** With more readings than this, the dots shrink to DENSE_DOT_RADIUS. */
 const DENSE_READING_COUNT = 60;
 const DENSE_DOT_RADIUS = 1;
+/** The trend of a single reading has no line, so it is drawn as a dot. */
+const SINGLE_DOT_RADIUS = 4;
 
 interface WeightChartProps {
   points: readonly WeightPoint[];
@@ -76,7 +78,12 @@ export function WeightChart({
                 strokeOpacity: 0,
                 dot: { radius, fill: colors.outline, strokeWidth: 0, opacity: 0.7 },
               },
-              { yKey: 'trend', color: colors.protein, curve: 'monotone', dot: false },
+              {
+                yKey: 'trend',
+                color: colors.protein,
+                curve: 'monotone',
+                dot: weights.length === 1 && { radius: SINGLE_DOT_RADIUS, fill: colors.protein },
+              },
             ]}
             connectNulls
             decimation={false}
@@ -93,6 +100,7 @@ export function WeightChart({
             formatYLabel={value => formatNumber(value, 1)}
           />
           <View
+            collapsable={false}
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
             onResponderRelease={event => selectNearestPoint(event, width)}

@@ -13,12 +13,14 @@ interface MetricFormatters {
   formatMetric: (metric: Metric, value: number) => string;
   /** Converts sleep to hours and water to the user's volume unit. */
   convertToDisplayUnit: (metric: Metric, value: number) => number;
+  /** `displayValue` is a result of convertToDisplayUnit. */
+  formatAxisValue: (metric: Metric, displayValue: number) => string;
   /** "Up 0.3 kg", "Down 1.2 lb" or "Steady". */
   formatWeightChange: (changeKg: number) => string;
 }
 
 export function useMetricFormatters(): MetricFormatters {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'common']);
   const formatters = useFormatters();
   const units = useAppSelector(state => selectProfile(state).units);
   const formatterByMetric: Record<Metric, (value: number) => string> = {
@@ -37,6 +39,15 @@ export function useMetricFormatters(): MetricFormatters {
         return value / minutesInHour;
       }
       return metric === 'waterMl' ? convertFromMl(value, units) : value;
+    },
+    formatAxisValue(metric, displayValue) {
+      const amount = formatters.formatNumber(displayValue, 1);
+      if (metric === 'sleepMinutes') {
+        return t('common:amounts.hours', { hours: amount });
+      }
+      return metric === 'trainingMinutes'
+        ? t('common:amounts.minutes', { minutes: amount })
+        : amount;
     },
     formatWeightChange(changeKg) {
       if (roundToDecimals(convertFromKg(Math.abs(changeKg), units), 1) === 0) {
