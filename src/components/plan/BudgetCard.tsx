@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { SummaryCard } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
 
@@ -60,12 +60,10 @@ export function BudgetCard({ weekStart, cost, unpricedCount }: BudgetCardProps):
             </AppText>
           </AppText>
           {cost > 0 && (
-            <Column>
-              <Badge
-                tint={isOverBudget ? 'warning' : 'action'}
-                label={difference === 0 ? t('budget.exact') : differenceText}
-              />
-            </Column>
+            <Badge
+              tint={isOverBudget ? 'warning' : 'action'}
+              label={difference === 0 ? t('budget.exact') : differenceText}
+            />
           )}
         </Row>
         <ProgressBar

@@ -15,6 +15,7 @@ import { selectDayMeals } from '../../store/plan/mealSelectors';
 import { selectTemplates } from '../../store/plan/planSlice';
 import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -84,7 +85,9 @@ export function DaySection({
   return (
     <Section title={formatDate(date, 'weekday')} detail={energyText}>
       {templates.map(({ id, name }) => (
-        <Badge key={id} tint="violet" icon="content-copy" label={name} />
+        <Row key={id}>
+          <Badge tint="violet" icon="content-copy" label={name} />
+        </Row>
       ))}
       <ListCard>{MEAL_SLOTS.flatMap(renderSlot)}</ListCard>
     </Section>

@@ -8,7 +8,11 @@ import { useChangeToast } from '../../hooks/plan/useChangeToast';
 import { usePlanFormatters } from '../../hooks/plan/usePlanFormatters';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectPlanContext, selectWeekMeals } from '../../store/plan/planContextSelectors';
+import {
+  selectBudgetSummary,
+  selectPlanContext,
+  selectWeekMeals,
+} from '../../store/plan/planContextSelectors';
 import { selectPlannedMeal } from '../../store/plan/planSlice';
 import { assignRecipe } from '../../store/plan/planThunks';
 import { Button } from '../common/Button';
@@ -40,6 +44,7 @@ export function MealPickerSheet({
   const weekStart = getWeekStart(date);
   const meals = useAppSelector(state => selectWeekMeals(state, weekStart));
   const context = useAppSelector(state => selectPlanContext(state, weekStart));
+  const { budget, cost } = useAppSelector(state => selectBudgetSummary(state, weekStart));
   const replacedMeal = useAppSelector(state => selectPlannedMeal(state, id));
 
   function planChoice(choice: SwapSuggestion): void {
@@ -55,7 +60,7 @@ export function MealPickerSheet({
           ? t('picker.swapTitle', { slot: formatSlotWord(slot) })
           : t('picker.addTitle', { day: formatDate(date, 'weekday') })
       }
-      request={{ position, meals, context }}
+      request={{ position, meals, context, remainingBudget: budget - cost }}
       date={date}
       header={
         <Column gap="sm">

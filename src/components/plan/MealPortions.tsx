@@ -31,7 +31,10 @@ export function MealPortions({ meal }: { meal: PlannedMeal }): ReactElement {
   }
 
   return (
-    <Section title={t('recipe.portions')}>
+    <Section
+      title={t('recipe.portions')}
+      detail={otherPortions.length > 0 ? t('recipe.portionsHint') : undefined}
+    >
       <ListCard>
         <ListRow
           title={t('recipe.yourPortion')}

@@ -16,6 +16,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Layout';
 import { ScrollScreen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { RecipeMethod } from '../recipeImport/RecipeMethod';
@@ -62,7 +63,11 @@ export function PlannedMealDetail({ meal }: { meal: PlannedMeal }): ReactElement
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-          {meal.loggedEntryId !== undefined && <Badge icon="check" label={t('meal.logged')} />}
+          {meal.loggedEntryId !== undefined && (
+            <Row>
+              <Badge icon="check" label={t('meal.logged')} />
+            </Row>
+          )}
           <RecipeSummary recipe={recipe} servings={meal.servings} date={meal.date} />
           <LeftoverBanners meal={meal} />
         </>

@@ -9,7 +9,6 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { selectPlannedMeals } from '../../store/plan/planSlice';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Column } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { IllustrationTile } from '../common/Tile';
 import { RestrictionLabels } from '../recipes/RestrictionLabels';
@@ -52,9 +51,7 @@ export function PlannedMealRow({ meal, action }: PlannedMealRowProps): ReactElem
         meal.loggedEntryId === undefined ? (
           action
         ) : (
-          <Column>
-            <Badge tint="neutral" icon="check" label={t('meal.logged')} />
-          </Column>
+          <Badge tint="neutral" icon="check" label={t('meal.logged')} />
         )
       }
     />

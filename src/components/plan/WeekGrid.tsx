@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { DAYS_PER_WEEK, listDates } from '../../domain/common/dates';
 import { MEAL_SLOTS } from '../../domain/diary/mealSlot';
 import { isAtLocation, type MealLocation } from '../../domain/plan/mealChange';
@@ -21,9 +21,7 @@ import { GridMarker } from './GridMarker';
 import { EmptyCell, MealCell } from './WeekGridCell';
 import { WeekGridHeader } from './WeekGridHeader';
 
-/** The grid extends into the screen's padding, so that a cell is 44 points wide at 320 points. */
-const HORIZONTAL_OUTSET = 10;
-const TILE_WIDTH_RATIO = 0.118;
+const TILE_WIDTH_RATIO = 0.116;
 const MAX_TILE_SIZE = 56;
 
 interface GridCell {
@@ -101,7 +99,8 @@ export function WeekGrid({ onAdd }: { onAdd: (location: MealLocation) => void })
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -HORIZONTAL_OUTSET },
+  // On a narrow phone the grid extends into the screen's padding.
+  grid: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE },
   inset: { paddingHorizontal: SPACING.xs },
   legend: { paddingTop: SPACING.xs, columnGap: SPACING.md, rowGap: SPACING.xs },
 });

@@ -48,7 +48,11 @@ export function WeekGridHeader(): ReactElement {
   }
 
   return (
-    <View style={styles.header} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      testID="week-grid-header"
+      style={styles.header}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         // WeekCalendar reads its width once and has no paging limits, so a new key resets it.
         <CalendarProvider

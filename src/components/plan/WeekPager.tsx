@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { addLocalDays, DAYS_PER_WEEK, type LocalDate } from '../../domain/common/dates';
 import { getLastPlanDate } from '../../domain/plan/planDates';
 import { usePlanFormatters } from '../../hooks/plan/usePlanFormatters';
@@ -31,7 +32,13 @@ export function WeekPager({ weekStart, onChange }: WeekPagerProps): ReactElement
         disabled={isCurrentWeek}
         onPress={() => onChange(addLocalDays(weekStart, -DAYS_PER_WEEK))}
       />
-      <AppText variant="label" align="center" aria-live="polite" fill>
+      <AppText
+        variant="label"
+        align="center"
+        aria-live="polite"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        fill
+      >
         {isCurrentWeek && `${t('week.current')} · `}
         {formatWeekRange(weekStart)}
       </AppText>

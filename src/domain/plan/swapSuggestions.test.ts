@@ -11,7 +11,7 @@ import { summarizeBudget } from './budget';
 import { summarizeDay } from './dayTargets';
 import { generateWeek } from './generateWeek';
 import { buildRecipeIndex } from './planRecipe';
-import { applySwap, suggestServings, suggestSwaps } from './swapSuggestions';
+import { applySwap, listBestFits, suggestServings, suggestSwaps } from './swapSuggestions';
 
 const context = buildPlanContext({ allergies: ['milk'], portionFactors: [1, 1] });
 const request = buildWeekRequest({ budgetPerWeek: 15_000 });
@@ -103,5 +103,19 @@ describe('applySwap', () => {
     const fastContext = { ...context, fastExclusions: { [lunch.date]: ['meat'] } };
 
     expect(swapDinner('arroz-con-pollo', fastContext).lunch).toBe(lunch);
+  });
+});
+
+describe('listBestFits', () => {
+  const suggestions = [900, 150, -400, 300, -20].map(costChange => ({ costChange }));
+  const listCostChanges = remainingBudget =>
+    listBestFits(suggestions, remainingBudget).map(suggestion => suggestion.costChange);
+
+  test('lists the suggestions within the remaining budget first, in their order', () => {
+    expect(listCostChanges(200)).toEqual([150, -400, -20, 300]);
+  });
+
+  test('lists the largest saving first when the week is over budget', () => {
+    expect(listCostChanges(-1000)).toEqual([-400, -20, 150, 300]);
   });
 });

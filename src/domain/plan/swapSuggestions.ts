@@ -12,6 +12,7 @@ import { createAllowedRecipeFilter, listViolatedRestrictions } from './restricti
 import { fitServings } from './search/draft';
 import { RecipeScorer, type OpenDish, type OpenMeal } from './search/RecipeScorer';
 
+const BEST_FIT_COUNT = 4;
 const COST_WEIGHT = 0.6;
 /** The limits of a suggested meal's calories, relative to the usual share of its slot. */
 const MEAL_SIZE_RANGE = { min: 0.4, max: 1.75 };
@@ -129,4 +130,19 @@ export function suggestSwaps(
       const isPriced = planRecipe.unlistedIngredients.length === 0;
       return { planRecipe, servings, costChange: isPriced ? costChange : undefined };
     });
+}
+
+/**
+ * Returns the first of `suggestions` that cost at most `remainingBudget`, followed by those that
+ * exceed it least. `remainingBudget` is in minor units, and negative for a week that is over budget.
+ */
+export function listBestFits(
+  suggestions: readonly SwapSuggestion[],
+  remainingBudget: number,
+): SwapSuggestion[] {
+  const calculateExcess = ({ costChange = 0 }: SwapSuggestion): number =>
+    Math.max(0, costChange - remainingBudget);
+  return [...suggestions]
+    .sort((first, second) => calculateExcess(first) - calculateExcess(second))
+    .slice(0, BEST_FIT_COUNT);
 }

@@ -4,6 +4,7 @@ import { createLazyGetter } from '../../domain/common/lazy';
 import type { PlanContext } from '../../domain/plan/planContext';
 import type { PlannedMeal } from '../../domain/plan/plannedMeal';
 import {
+  listBestFits,
   suggestServings,
   suggestSwaps,
   type MealPosition,
@@ -14,13 +15,13 @@ import type { Recipe } from '../../domain/recipes/recipe';
 import { selectUserRecipes } from '../../store/recipes/recipesSlice';
 import { useAppSelector } from '../useAppStore';
 
-const BEST_FIT_COUNT = 4;
-
-/** The arguments of `suggestSwaps`. Each must be referentially stable. */
+/** Each property must be referentially stable. */
 export interface RecipeChoiceRequest {
   position: MealPosition;
   meals: readonly PlannedMeal[];
   context: PlanContext;
+  /** In minor units; absent when no budget applies. */
+  remainingBudget?: number;
 }
 
 interface RecipeChoiceSection {
@@ -30,7 +31,7 @@ interface RecipeChoiceSection {
 
 /** Suggestions obey the restrictions. The user's recipes and search results are not filtered. */
 export function useRecipeChoices(
-  { position, meals, context }: RecipeChoiceRequest,
+  { position, meals, context, remainingBudget = Infinity }: RecipeChoiceRequest,
   query: string,
 ): RecipeChoiceSection[] {
   const { recipes } = context;
@@ -66,10 +67,20 @@ export function useRecipeChoices(
     const libraryChoices = suggestions.filter(
       ({ planRecipe }) => !userRecipes.includes(planRecipe.recipe),
     );
+    const bestFits = listBestFits(libraryChoices, remainingBudget);
     return [
-      { key: 'best', data: libraryChoices.slice(0, BEST_FIT_COUNT) },
+      { key: 'best', data: bestFits },
       { key: 'own', data: listChoices(userRecipes) },
-      { key: 'more', data: libraryChoices.slice(BEST_FIT_COUNT) },
+      { key: 'more', data: libraryChoices.filter(choice => !bestFits.includes(choice)) },
     ];
-  }, [position, meals, context, deferredQuery, suggestions, userRecipes, getRecipeSearch]);
+  }, [
+    position,
+    meals,
+    context,
+    remainingBudget,
+    deferredQuery,
+    suggestions,
+    userRecipes,
+    getRecipeSearch,
+  ]);
 }

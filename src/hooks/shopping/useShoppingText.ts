@@ -17,11 +17,12 @@ export function useShoppingText(weekStart: LocalDate): { title: string; text: st
   const list = useAppSelector(state => selectShoppingList(state, weekStart));
   const { budget } = useAppSelector(state => selectBudgetSummary(state, weekStart));
 
-  function formatRow({ item, previousQuantity }: ShoppingRow): string {
+  function formatRow({ item, line, previousQuantity }: ShoppingRow): string {
     const costText = item.estCost !== undefined && formatMoney(item.estCost);
     const parts = [
       item.name,
       item.quantity,
+      line?.restockCost !== undefined && t('text.uses', { quantity: line.usedQuantity }),
       item.isInStock ? t('text.inStock') : costText,
       previousQuantity && t('row.increased', { quantity: previousQuantity }),
     ];
