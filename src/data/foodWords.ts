@@ -4,7 +4,7 @@ function createWordSet(words: string): ReadonlySet<string> {
 
 /**
  * Regional names and alternative spellings, each mapped to the words that SR28 uses, and the
- * plurals for which the general rules give a wrong singular.
+ * plurals that name a different food from their singular.
  */
 export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
   Object.entries({
@@ -12,15 +12,16 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     barbeque: 'barbecue',
     bbq: 'barbecue',
     beetroot: 'beet',
+    bickie: 'biscuit',
+    bikkie: 'biscuit',
     breadcrumb: 'bread crumb',
-    brioches: 'brioche',
-    brownies: 'brownie',
+    butty: 'sandwich',
     capsicum: 'bell pepper',
     catsup: 'ketchup',
     chile: 'chili',
     chilli: 'chili',
     chillies: 'chili',
-    cookies: 'cookie',
+    chook: 'chicken',
     cornflake: 'corn flake',
     cornflour: 'cornstarch',
     courgette: 'zucchini',
@@ -36,7 +37,6 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     gelatine: 'gelatin',
     greens: 'greens',
     haricot: 'navy',
-    hoagies: 'hoagie',
     houmous: 'hummus',
     lasagne: 'lasagna',
     linseed: 'flaxseed',
@@ -47,28 +47,27 @@ export const WORD_EQUIVALENTS: ReadonlyMap<string, string> = new Map(
     mayo: 'mayonnaise',
     milkshake: 'milk shake',
     mince: 'ground',
-    mousses: 'mousse',
     non: 'free',
     nonfat: 'fat free',
     omelette: 'omelet',
     pitta: 'pita',
     prawn: 'shrimp',
-    quiches: 'quiche',
     rapeseed: 'canola',
     rocket: 'arugula',
+    sanga: 'sandwich',
+    sarnie: 'sandwich',
     savoury: 'savory',
     skimmed: 'skim',
-    smoothies: 'smoothie',
+    snag: 'sausage',
     soya: 'soy',
+    spud: 'potato',
     swede: 'rutabaga',
     sweetcorn: 'sweet corn',
     sweets: 'candy',
     tin: 'can',
     tinned: 'canned',
-    toasties: 'toastie',
     veg: 'vegetable',
     veggie: 'vegetable',
-    veggies: 'vegetable',
     whisky: 'whiskey',
     wholegrain: 'whole grain',
     wholemeal: 'whole wheat',
@@ -103,6 +102,11 @@ export const MODIFIER_TERMS = createWordSet(`
   smoked smooth sodium spicy sweet sweetened unbleached unflavored unsalted unsweetened virgin
   white wild without yellow
 `);
+
+/** Terms that turn a food into a different one: a vegan burger is not a hamburger. */
+export const DIET_TERMS = createWordSet(
+  'beyond diet impossible keto meatless plant vegan vegetarian zero',
+);
 
 /** Foods or nutrients that are modifiers in "low fat", "no salt" and "sugar free". */
 export const QUALIFIABLE_TERMS = createWordSet('calorie dairy fat gluten lactose salt sugar');

@@ -1,16 +1,18 @@
 import { GRAIN_LOOK_ALIKES, PASTAS, SWEET_BAKED_GOODS, YEAST_BREADS } from './grainTerms';
+import { MEAT_SUBSTITUTE_BRANDS } from './preparedFoodTerms';
 import { ANCHOVY_CONDIMENTS, MEATLESS_QUALIFIERS } from './seafoodTerms';
 import type { TermSet } from './termSet';
 
 const MEAT_SUBSTITUTES =
   'bean|cauliflower|chickpea|falafel|halloumi|lentil|quinoa|quorn|seitan|soy|soya|tempeh|tofu|veggie';
-const MEAT_EXEMPTIONS = `meatless, meat free, no|without meat, ${MEATLESS_QUALIFIERS}`;
+const MEAT_EXEMPTIONS = `meatless, meat free, no|without meat, ${MEATLESS_QUALIFIERS},
+  ${MEAT_SUBSTITUTE_BRANDS}`;
 const PORK_INGREDIENTS = 'pig, boar, lard, lardon, gammon, pancetta, prosciutto, guanciale, jamon';
 const PORK_PRODUCTS = `pork, ham, bacon, sausage, salami, pepperoni, chorizo, mortadella, bologna,
   bratwurst, liverwurst, kielbasa, andouille, frankfurter, wiener, hot|corn dog, hotdog, banger,
   chipolata, black pudding, carnitas, chicharron, porchetta, sparerib, spare|back rib, spam,
   char siu, tonkatsu, carbonara, quiche lorraine, blt, luncheon meat, chilli|chili dog,
-  supreme pizza`;
+  supreme pizza, frank, corndog, yachtwurst, cold cut|meat, mcmuffin`;
 
 export const PORK_TERMS: TermSet = {
   ingredients: PORK_INGREDIENTS,
@@ -24,19 +26,23 @@ export const PORK_TERMS: TermSet = {
 export const MEAT_TERMS: TermSet = {
   ingredients: `${PORK_INGREDIENTS}, veal, lamb, mutton, goat, venison, deer, elk, bison, rabbit,
     goose, quail, pheasant, partridge, ostrich, emu, poultry, cornish hen, liver, giblet, tripe,
-    oxtail, brisket, sirloin, ribeye, tallow, suet, gelatin, gelatine, bone broth|marrow`,
-  products: `${PORK_PRODUCTS}, meat, beef, chicken, turkey, duck, steak, mince, burger, beefburger,
-    hamburger, cheeseburger, cheesesteak, big mac, whopper, meatball, meatloaf, jerky, biltong,
-    pastrami, pate, haggis, bolognese, ragu, carne, goulash, stroganoff, moussaka, pot roast,
-    shepherds|cottage pie, sloppy joe, doner, gyro, shawarma, kofta, schnitzel, bulgogi, barbacoa,
-    buffalo|hot wing, short|prime|bbq|barbecue rib, coq au vin`,
+    oxtail, brisket, sirloin, ribeye, tallow, suet, gelatin, gelatine, bone broth|marrow, squab,
+    frog leg, kangaroo, walrus, whale, sea lion, bearded seal`,
+  products: `${PORK_PRODUCTS}, meat, beef, chicken, turkey, duck, steak, mince, burger,
+    beefburger, hamburger, cheeseburger, cheesesteak, big mac, whopper, meatball, meatloaf, jerky,
+    biltong, pastrami, pate, haggis, bolognese, ragu, carne, goulash, stroganoff, moussaka,
+    pot roast, shepherds|cottage pie, sloppy joe, doner, gyro, shawarma, kofta, schnitzel,
+    bulgogi, barbacoa, buffalo|hot wing, short|prime|bbq|barbecue rib, coq au vin, mcnugget,
+    mcchicken, quarter pounder, chick n strip, chili with beans, gravy, jelly dessert|crystals,
+    jello, marshmallow, gummy`,
   lookAlikes: `${MEAT_SUBSTITUTES}|vegetable burger|sausage|steak|mince|meatball|bolognese|ragu|pate,
     ${MEAT_SUBSTITUTES}|vegetable kofta|shawarma|goulash|moussaka|suet, tempeh|coconut bacon,
     ${MEAT_SUBSTITUTES}|vegetable shepherds|cottage pie, mushroom stroganoff|ragu|bolognese|pate,
     fish|salmon|tuna|swordfish|cod|halibut burger|steak|pate|meat, crab|lobster|clam|coconut meat,
     burger|hamburger bun|roll|relish|sauce, hot dog bun|roll|relish, steak|duck sauce|fries,
     poultry|steak seasoning, goat cheese|milk|yogurt|yoghurt|butter, chicken|duck|goose|quail egg,
-    lamb lettuce, beef tomato, mince pie, cod liver`,
+    lamb lettuce, beef tomato, mince pie, cod liver, vegetable|onion|mushroom gravy, steak cut,
+    relish ; hamburger, relish ; hot dog`,
   exemptions: MEAT_EXEMPTIONS,
 };
 

@@ -1,3 +1,8 @@
+import {
+  MEAT_SUBSTITUTE_BRANDS,
+  MINCED_MEAT_CRUMBLES,
+  RESTAURANT_FOODS,
+} from './preparedFoodTerms';
 import type { TermSet } from './termSet';
 
 const GLUTEN_FREE_BASES = [
@@ -24,13 +29,15 @@ export const GRAIN_LOOK_ALIKES = `${GLUTEN_FREE_BASES} flour, flour of ${GLUTEN_
   corn|maize|rice semolina, rice|glass|kelp|shirataki|zucchini|courgette noodle|vermicelli,
   chickpea|lentil|pea|rice pasta, rice|corn cake|cracker, corn|maize|spanish tortilla,
   tortilla chip, lettuce wrap, spaghetti squash, pasta|spaghetti|pizza sauce, pancake syrup,
-  waffle fries, pie spice, bread and butter pickle, danish blue, cheese|feta|bacon crumble`;
+  waffle fries, pie spice, bread and butter pickle, danish blue, cheese|feta|bacon crumble,
+  cellophane|thread noodle, corn pasta, acorn|cottonseed flour, winter ; spaghetti, wafer thin,
+  danish feta, common ( danish,
+  ${MINCED_MEAT_CRUMBLES}`;
 
 export const GLUTEN_TERMS: TermSet = {
-  ingredients: `gluten, wheat, wholewheat, wheatgerm, wheatberry, barley, rye, spelt,
-    kamut, khorasan, triticale, einkorn, emmer, farro, freekeh, durum, bulgur, bulghur, bulgar,
-    seitan, atta, maida, triticum, ble, froment, orge, seigle, trigo, cebada, centeno, frumento,
-    weizen, weizenmehl, gerste, roggen, dinkel, tarwe`,
+  ingredients: `gluten, wheat, wholewheat, wheatgerm, wheatberry, barley, rye, spelt, kamut,
+    khorasan, triticale, einkorn, emmer, farro, freekeh, durum, bulgur, bulghur, bulgar, seitan,
+    atta, maida, triticum, weat, wheal, whcat, wheaten, glu ten, bar ley`,
   products: `${YEAST_BREADS}, ${PASTAS}, ${SWEET_BAKED_GOODS}, flour, wholemeal, semolina, farina,
     graham, malt, malted, panko, rusk, breaded, breading, battered, tempura, schnitzel, katsu,
     nugget, fish finger|stick, dough, pastry, filo, phyllo, pie, quiche, pasty, biscuit, cracker,
@@ -41,8 +48,11 @@ export const GLUTEN_TERMS: TermSet = {
     lager, stout, weetabix, bran flakes, scotch egg, eggs benedict, chicken kiev|parmesan|tender,
     hush puppy, crusty|fig|swiss|sweet roll, pain au chocolat, onion ring, sloppy joe, corn dog,
     tuna melt, big mac, whopper, chimichanga, fish and chips, toad in the hole, spanakopita,
-    mozzarella stick, digestive, custard cream, ladyfinger, trifle, toffee pudding, ice cream cone,
-    coffeecake, popover, cream puff, eggo, grape nuts, kit kat, kitkat, twix`,
+    mozzarella stick, digestive, custard cream, ladyfinger, trifle, toffee pudding,
+    ice cream cone, coffeecake, popover, cream puff, eggo, grape nuts, kit kat, kitkat, twix,
+    hotcake, turnover, corndog, hot|lean pocket, spaghettios, popcorn|crispy chicken,
+    chick n strip, mcnugget, mcmuffin, mcgriddle, mcchicken, quarter pounder, filet o fish,
+    cheez it, keebler, sugar|waffle cone, shake n bake, lamington, tim tam, speculoos, biscoff`,
   possibleProducts: `oat, oatmeal, oatcake, oatflake, oatmilk, avoine, avena, hafer, porridge,
     granola, muesli, flapjack, cereal, cornflakes, corn flakes, bran, multigrain, tortilla, soba,
     batter, gravy, meatball, meatloaf, sausage, burger, hamburger, hot dog, fried chicken,
@@ -51,8 +61,9 @@ export const GLUTEN_TERMS: TermSet = {
     sub, fajita, taco, kebab, shawarma, alfredo, parmigiana, casserole, chowder, bisque, gumbo,
     minestrone, cream of chicken|mushroom|celery, white sauce, souffle, caesar salad, calamari,
     pilaf, poutine, black pudding, sweet and sour, kung pao, general tso, orange|sesame chicken,
-    bibimbap, poke, cheerios, not gluten|wheat free`,
+    bibimbap, poke, cheerios, not gluten|wheat free, taquito, chicken strip, twizzlers, kashi,
+    rice mix, whatchamacallit, ${RESTAURANT_FOODS}, ${MEAT_SUBSTITUTE_BRANDS}`,
   lookAlikes: `${GRAIN_LOOK_ALIKES}, buck wheat, rice|corn bran|malt, ginger|root beer|ale,
-    tart cherry|apple, liquorice|licorice root|extract`,
+    tart cherry|apple, liquorice|licorice root|extract, blade|cube|eye roll`,
   exemptions: 'gluten free, gf, no|without|sans|sin gluten, free from|of gluten, flourless',
 };

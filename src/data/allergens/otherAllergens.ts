@@ -33,6 +33,11 @@ export const OTHER_ALLERGENS: readonly OtherAllergen[] = [
   { names: ['buckwheat'], ingredients: 'soba, kasha' },
   { names: ['caffeine'], ...CAFFEINE_TERMS },
   { names: ['celery'], ingredients: 'celeriac', possibleProducts: 'stock, broth, bouillon' },
+  {
+    names: ['cheese'],
+    ingredients: 'brie, cheddar, feta, gouda, halloumi, mozzarella, paneer, parmesan, ricotta',
+    products: 'cheeseburger, cheesecake, lasagne, pesto, pizza, quesadilla',
+  },
   { names: ['chickpea', 'garbanzo'], ingredients: 'chick pea, gram flour, hummus, falafel' },
   { names: ['chocolate', 'cocoa'], ingredients: 'cacao, brownie, mocha, nutella, ganache' },
   {

@@ -137,7 +137,7 @@ Chocolate cake mix | cupcake | | gluten, milk?
   - | 18097 | 43 g, package=432, box=432, cup=130
 
 Brownie mix | cupcake | | gluten
-  - | 18152 | 30 g, package=520, box=520
+  - | 18152 | 30 g, package=520, box=520, cup=130
 
 Pancake mix | pancakes | | gluten, milk, egg?
   - | 18289 | 0.33 cup=156
@@ -146,7 +146,7 @@ Baking mix | cupcake | biscuit mix, bisquick | gluten, milk?
   - | 18010 | 0.33 cup=120
 
 Cornbread mix | cupcake | corn muffin mix | gluten
-  - | 18022 | 30 g, package=241
+  - | 18022 | 30 g, package=241, cup=130
 
 Instant pudding mix | custard | pudding mix, vanilla pudding mix, instant vanilla pudding, custard powder
   - | 19202 | 25 g, package=99

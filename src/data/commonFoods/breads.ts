@@ -1,21 +1,21 @@
 // The notation is described in ./index.ts.
 export const BREADS = `
-White bread * | bread | bread, sandwich bread | gluten
+White bread * | bread | bread, sandwich bread | gluten, soy?
   - | 18069 | 1 slice=29, loaf=570, cup=35
 
-Toast * | bread | white toast, toasted bread | gluten
+Toast * | bread | white toast, toasted bread | gluten, soy?
   - | 18070 | 1 slice=27, cup=42
 
-Wholemeal bread * | bread | brown bread | gluten
+Wholemeal bread * | bread | brown bread | gluten, soy?
   - | 18075 | 1 slice=32, loaf=570, cup=40
 
-Wholemeal toast * | bread | brown toast, wheat toast, wholegrain toast | gluten
+Wholemeal toast * | bread | brown toast, wheat toast, wholegrain toast | gluten, soy?
   - | 18076 | 1 slice=28
 
-Wheat bread | bread | | gluten
+Wheat bread | bread | | gluten, soy?
   - | 18064 | 1 slice=29
 
-Multigrain bread | bread | wholegrain bread, granary bread, seeded bread | gluten
+Multigrain bread | bread | wholegrain bread, granary bread, seeded bread | gluten, soy?
   - | 28397 | 1 slice=33
 
 Sourdough bread * | bread | sourdough | gluten
@@ -54,7 +54,7 @@ Cornbread | bread | corn bread | gluten, milk, egg
 Hush puppies | bread | corn fritters, fritters | gluten, milk, egg
   - | 18270 | 3 piece=22, cup=152
 
-Banana bread | bread | banana loaf | gluten, egg, milk?, tree_nuts?
+Banana bread | bread | banana loaf | gluten, egg, milk?, tree_nuts?, soy?
   - | 18019 | 1 slice=60
 
 Courgette bread | bread | | gluten, egg, milk?, tree_nuts?
@@ -66,7 +66,7 @@ Pumpkin bread | bread | | gluten, egg, milk?, tree_nuts?
 French toast | bread | eggy bread | gluten, egg, milk
   - | 18269 | 2 slice=65
 
-Bread roll | bread | roll, dinner roll, bap | gluten
+Bread roll | bread | roll, dinner roll, bap | gluten, soy?
   - | 18342 | 1 roll=43
 
 Wholemeal roll | bread | wholemeal bun, wholewheat hamburger bun | gluten
@@ -75,7 +75,7 @@ Wholemeal roll | bread | wholemeal bun, wholewheat hamburger bun | gluten
 Crusty roll | bread | kaiser roll, hard roll | gluten
   - | 18353 | 1 roll=57
 
-Burger bun | bread | hamburger bun, bun, hot dog bun, hamburger roll, hot dog roll | gluten, sesame?
+Burger bun | bread | hamburger bun, bun, hot dog bun, hamburger roll, hot dog roll | gluten, sesame?, soy?
   - | 18350 | 1 bun=44
 
 English muffin | bread | | gluten, milk?
@@ -192,7 +192,7 @@ Toaster waffle | waffle | frozen waffle, eggo | gluten, milk, egg
   - | 18403 | 2 waffle=33
 
 Croissant * | croissant | butter croissant | gluten, milk, egg
-  - | 18239 | 1 medium=57, croissant=28, small=42, large=67
+  - | 18239 | 1 medium=57, small=42, large=67
 
 Pain au chocolat | croissant | chocolate croissant | gluten, milk, egg
   - | 18239:58 + 19080:10 | 1 piece=68

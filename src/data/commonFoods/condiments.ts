@@ -219,7 +219,7 @@ White sauce | jar | bechamel, bechamel sauce | milk, gluten
 Cheese sauce | jar | nacho cheese | milk, gluten?
   - | 06930 | 0.25 cup=252
 
-Alfredo sauce | jar | cream sauce, carbonara sauce
+Alfredo sauce | jar | cream sauce, carbonara sauce | egg?
   - | 01050:75 + 01032:12 + 01077:13 | 0.25 cup=245
 
 Hollandaise sauce | jar | hollandaise, bearnaise sauce

@@ -41,6 +41,9 @@ Omelette | cooking | plain omelette, egg omelette
 Cheese omelette | cooking
   - | 01130:122 + 01009:28 | 1 omelette=150
 
+Egg white omelette | cooking
+  - | 01124:130 + 04582:3 | 1 omelette=133
+
 Ham and cheese omelette | cooking | ham omelette, western omelette
   - | 01130:122 + 01009:20 + 07029:28 | 1 omelette=170
 
@@ -71,7 +74,7 @@ Skimmed milk * | glass-of-milk | fat-free milk
 Lactose-free milk | glass-of-milk
   - | ~01079 | 1 cup=244, glass=250
 
-Chocolate milk | glass-of-milk
+Chocolate milk | glass-of-milk | choc milk
   - | 01103 | 1 cup=250, glass=250
 
 Buttermilk | glass-of-milk | low-fat buttermilk
@@ -141,7 +144,7 @@ Low-fat yogurt | bowl-with-spoon
 Fat-free yogurt | bowl-with-spoon
   - | 01118 | 1 pot=170, cup=245, tbsp=15
 
-Fruit yogurt | bowl-with-spoon | strawberry yogurt, peach yogurt, flavoured yogurt, low-fat fruit yogurt
+Fruit yogurt | bowl-with-spoon | strawberry yogurt, peach yogurt, flavoured yogurt, low-fat fruit yogurt, raspberry yogurt, blueberry yogurt
   - | 01121 | 1 pot=170, cup=245, tbsp=15
 
 Vanilla yogurt | bowl-with-spoon | low-fat vanilla yogurt
@@ -160,7 +163,7 @@ Soy yogurt | bowl-with-spoon | dairy-free yogurt
 Yogurt parfait | bowl-with-spoon | parfait
   - | 21463 | 1 pot=149
 
-Cheddar cheese * | cheese-wedge | cheese, cheddar, sharp cheddar, mature cheddar, sharp cheddar cheese | milk
+Cheddar cheese * | cheese-wedge | cheese, cheddar, sharp cheddar, mature cheddar, sharp cheddar cheese, tasty cheese | milk
   - | 01009 | 30 g, cup=113, tbsp=7, slice=21
 
 Reduced-fat cheddar cheese | cheese-wedge | reduced-fat cheddar, reduced-fat cheese, light cheese, half-fat cheese | milk
@@ -182,7 +185,7 @@ Part-skim mozzarella cheese | cheese-wedge | part-skim mozzarella, low-fat mozza
 String cheese | cheese-wedge | cheese stick, cheese string | milk
   - | 01029 | 1 stick=28, cup=132, slice=28
 
-Parmesan cheese * | cheese-wedge | parmesan, parmigiano reggiano, grana padano | milk
+Parmesan cheese * | cheese-wedge | parmesan, parmigiano reggiano, grana padano | milk, egg?
   - | 01032 | 2 tbsp=5, cup=100
   reduced-fat | 01204 | 2 tbsp=5, cup=100
 
@@ -202,8 +205,11 @@ Gruyère cheese | cheese-wedge | gruyere, comte | milk
 Gouda cheese | cheese-wedge | gouda | milk
   - | 01022 | 30 g, cup=113, tbsp=7, slice=21
 
-Edam cheese | cheese-wedge | edam, babybel | milk
+Edam cheese | cheese-wedge | edam | milk
   - | 01018 | 30 g, cup=113, tbsp=7, slice=21
+
+Babybel cheese | cheese-wedge | babybel | milk
+  - | ~01018 | 1 piece=20
 
 Brie | cheese-wedge | brie cheese | milk
   - | 01006 | 30 g, cup=144
@@ -215,7 +221,7 @@ Blue cheese | cheese-wedge | stilton, gorgonzola, gorgonzola cheese, bleu cheese
   - | 01004 | 30 g, cup=135
 
 Roquefort | cheese-wedge | roquefort cheese | milk
-  - | 01039 | 30 g
+  - | 01039 | 30 g, cup=130
 
 Goat's cheese | cheese-wedge | chevre | milk
   - | 01159 | 30 g, cup=140
@@ -261,7 +267,7 @@ Halloumi | cheese-wedge | halloumi cheese | milk
   - | ~01027 | 2 slice=30
 
 Cheese spread | cheese-wedge | | milk
-  - | 01048 | 2 tbsp=15, cup=140, slice=34
+  - | 01048 | 2 tbsp=15, cup=244, slice=34
 
 Cottage cheese * | cheese-wedge | | milk
   - | 01012 | 0.5 cup=210
@@ -332,7 +338,7 @@ Whipped topping | glass-of-milk | cool whip | milk
   low-fat | 42135 | 2 tbsp=4.5, cup=75
   fat-free | 01200 | 2 tbsp=4.5, cup=75
 
-Coffee creamer | glass-of-milk | creamer | milk
+Coffee creamer | glass-of-milk | creamer | milk, soy?
   - | 01067 | 1 tbsp=15, cup=240
 
 Powdered coffee creamer | glass-of-milk | coffee whitener | milk

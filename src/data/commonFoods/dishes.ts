@@ -1,34 +1,34 @@
 // The notation is described in ./index.ts.
 export const DISHES = `
 Cheese pizza * | pizza | pizza, margherita pizza, margherita | gluten, milk
-  - | 21299 | 2 slice=107, pizza=853
+  - | 21299 | 2 slice=107, small=440, medium=630, large=853
 
 Pepperoni pizza * | pizza | | gluten, milk
-  - | 21302 | 2 slice=111, pizza=895
+  - | 21302 | 2 slice=111, small=460, medium=660, large=895
 
 Thin-crust pizza | pizza | thin-crust cheese pizza | gluten, milk
-  - | 21301 | 2 slice=76, pizza=590
+  - | 21301 | 2 slice=76, small=300, medium=430, large=590
 
 Deep-pan pizza | pizza | deep dish pizza, thick-crust pizza | gluten, milk
-  - | 21300 | 2 slice=115, pizza=922
+  - | 21300 | 2 slice=115, small=470, medium=680, large=922
 
 Stuffed-crust pizza | pizza | | gluten, milk
-  - | 21511 | 2 slice=117, pizza=937
+  - | 21511 | 2 slice=117, small=480, medium=690, large=937
 
 Sausage pizza | pizza | meat pizza, meat feast pizza | gluten, milk
-  - | 21484 | 2 slice=116, pizza=932
+  - | 21484 | 2 slice=116, small=480, medium=690, large=932
 
 Supreme pizza | pizza | | gluten, milk
-  - | 21304 | 2 slice=136
+  - | 21304 | 2 slice=136, small=550, medium=800, large=1090
 
 Vegetable pizza | pizza | mushroom pizza, vegetarian pizza | gluten, milk
-  - | 21299:107 + 11334:10 + 11261:10 + 11283:8 | 2 slice=135, pizza=1080
+  - | 21299:107 + 11334:10 + 11261:10 + 11283:8 | 2 slice=135, small=550, medium=790, large=1080
 
 Hawaiian pizza | pizza | ham and pineapple pizza | gluten, milk
-  - | 21299:107 + 07029:12 + 09354:14 | 2 slice=133, pizza=1060
+  - | 21299:107 + 07029:12 + 09354:14 | 2 slice=133, small=540, medium=780, large=1060
 
 Chicken pizza | pizza | barbecue chicken pizza | gluten, milk
-  - | 21299:107 + 05064:20 | 2 slice=127, pizza=1020
+  - | 21299:107 + 05064:20 | 2 slice=127, small=520, medium=750, large=1020
 
 Frozen pizza | pizza | | gluten, milk
   - | 21224 | 2 slice=75, pizza=450
@@ -36,16 +36,16 @@ Frozen pizza | pizza | | gluten, milk
 Calzone | pizza | | gluten, milk
   - | ~21484 | 1 calzone=300
 
-Hamburger * | hamburger | burger, beef burger, beefburger | gluten, sesame?
+Hamburger * | hamburger | burger, beef burger, beefburger | gluten, sesame?, milk?, egg?, soy?
   - | 21202 | 1 piece=171
 
-Cheeseburger * | hamburger | cheese burger | gluten, milk, sesame?
+Cheeseburger * | hamburger | cheese burger | gluten, milk, sesame?, egg?, soy?
   - | 21398 | 1 piece=199
 
-Double cheeseburger | hamburger | | gluten, milk, sesame?
+Double cheeseburger | hamburger | | gluten, milk, sesame?, egg?, soy?
   - | 21396 | 1 piece=280
 
-Bacon cheeseburger | hamburger | bacon burger | gluten, milk, sesame?
+Bacon cheeseburger | hamburger | bacon burger | gluten, milk, sesame?, egg?, soy?
   - | 21097 | 1 piece=211
 
 Big Mac burger | hamburger | big mac | gluten, milk, egg, sesame, soy?
@@ -66,16 +66,19 @@ Grilled chicken burger | hamburger | grilled chicken sandwich | gluten, egg?, se
 Fish burger | hamburger | fish sandwich, filet-o-fish | gluten, fish, egg, milk?
   - | 21105 | 1 sandwich=220
 
+Veggie burger | hamburger | vegan burger, vegetarian burger | soy, gluten
+  - | 18350:55 + 16147:100 + 11252:15 + 11529:25 + 11935:15 | 1 piece=210
+
 Sloppy joe | hamburger | | gluten, sesame?
   - | 18350:44 + 23570:75 + 11549:45 + 11935:15 | 1 sandwich=179
 
 Pulled pork sandwich | hamburger | | gluten, sesame?
   - | 18350:55 + 22972:125 | 1 sandwich=180
 
-Hot dog * | hot-dog | hotdog | gluten, sesame?
+Hot dog * | hot-dog | hotdog | gluten, sesame?, milk?, soy?
   - | 21118 | 1 sandwich=98
 
-Chilli dog | hot-dog | | gluten, sesame?
+Chilli dog | hot-dog | | gluten, sesame?, milk?, soy?
   - | 21119 | 1 sandwich=114
 
 Corn dog | hot-dog | | gluten, egg, milk?
@@ -87,13 +90,13 @@ Ham sandwich * | sandwich
 Ham and cheese sandwich | sandwich | ham and cheese toastie, croque monsieur, ham and cheese panini
   - | 18069:58 + 07029:56 + 01009:21 + 01001:5 | 1 sandwich=140
 
-Cheese sandwich | sandwich
+Cheese sandwich | sandwich | cheese and tomato sandwich, cheese and pickle sandwich
   - | 18069:58 + 01009:42 + 01001:7 | 1 sandwich=107
 
 Grilled cheese sandwich | sandwich | grilled cheese, cheese toastie, toastie, cheese on toast, panini
   - | 18070:54 + 01009:42 + 01001:10 | 1 sandwich=106
 
-Turkey sandwich * | sandwich | sandwich
+Turkey sandwich * | sandwich | sandwich, turkey sub
   - | 18075:64 + 07081:64 + 11253:10 + 11529:30 + 04025:9 | 1 sandwich=177
 
 Chicken sandwich | sandwich | chicken salad sandwich, chicken mayo sandwich
@@ -114,6 +117,9 @@ BLT sandwich | sandwich | blt
 Bacon sandwich | sandwich | bacon butty, bacon roll
   - | 18069:70 + 10862:35 + 01001:5 | 1 sandwich=110
 
+Sausage sandwich | sandwich | sausage sizzle
+  - | 18069:58 + 07064:90 + 01001:5 | 1 sandwich=153
+
 Club sandwich | sandwich
   - | 18070:80 + 05220:60 + 10862:23 + 11252:15 + 11529:40 + 04025:18 | 1 sandwich=236
 
@@ -122,6 +128,9 @@ Peanut butter and jam sandwich | sandwich | peanut butter and jelly sandwich, pe
 
 Peanut butter sandwich | sandwich
   - | 18069:58 + 16098:32 | 1 sandwich=90
+
+Jam sandwich | sandwich
+  - | 18069:58 + 19297:20 + 01001:7 | 1 sandwich=85
 
 Reuben sandwich | sandwich | reuben
   - | 18060:64 + 13347:85 + 01040:28 + 11439:35 + 04017:20 | 1 sandwich=232
@@ -138,11 +147,14 @@ Italian sub with cold meats | sandwich | italian sub, sub, submarine sandwich, h
 Meatball sub | sandwich | meatball sandwich | gluten, milk, egg?
   - | 21158 | 1 sandwich=209
 
-Bacon and egg muffin | sandwich | egg mcmuffin, breakfast sandwich, egg muffin | gluten, milk
+Bacon and egg muffin | sandwich | egg mcmuffin, breakfast sandwich, egg muffin, bacon and egg roll, bacon egg and cheese | gluten, milk
   - | 21021 | 1 sandwich=126
 
 Sausage and egg muffin | sandwich | sausage mcmuffin, sausage muffin | gluten, milk
   - | 21022 | 1 piece=165
+
+Sausage biscuit | sandwich | | milk
+  - | 18016:70 + 07064:45 | 1 sandwich=115
 
 Ham and cheese croissant | croissant
   - | 18239:57 + 07029:28 + 01040:21 | 1 piece=106
@@ -156,7 +168,7 @@ Beans on toast | beans
 Bruschetta | baguette-bread
   - | 18030:22 + 11529:30 + 04053:4 | 2 piece=56
 
-Chicken wrap | burrito | grilled chicken wrap, chicken caesar wrap | gluten, milk, egg
+Chicken wrap | burrito | grilled chicken wrap, chicken caesar wrap | gluten, milk, egg, fish?
   - | 21518 | 1 wrap=190
 
 Falafel wrap | burrito
@@ -177,7 +189,7 @@ Chicken burrito | burrito
 Breakfast burrito with sausage | burrito | breakfast burrito | gluten, milk, egg
   - | 21519 | 1 burrito=170
 
-Chicken burrito bowl | burrito | burrito bowl
+Chicken burrito bowl | burrito | burrito bowl, chipotle bowl, chipotle burrito bowl
   - | 05098:110 + 20045:150 + 16015:90 + 01009:25 + 06164:50 + 11251:25 | 1 bowl=450
 
 Chicken fajitas | burrito | fajitas
@@ -223,10 +235,10 @@ Chicken quesadilla | taco | | gluten, milk
   - | 21488 | 1 quesadilla=180
 
 Nachos with cheese | taco | nachos | milk
-  - | 21078 | 1 serving=150
+  - | 21078 | 1 serving=150, cup=80, plate=300
 
 Loaded beef nachos | taco | loaded nachos | milk
-  - | 21080 | 1 serving=222
+  - | 21080 | 1 serving=222, cup=80, plate=300
 
 Chicken taquitos | taco | taquitos, flautas | gluten, milk
   - | 32006 | 3 piece=42
@@ -276,6 +288,9 @@ Chicken Alfredo | spaghetti | chicken pasta | gluten
 Pesto pasta | spaghetti | | gluten
   - | 20121:230 + 06626:45 | 1 plate=275, cup=170
 
+Chicken pesto pasta | spaghetti | | gluten
+  - | 20121:200 + 05064:85 + 06626:40 | 1 plate=325, cup=170
+
 Tuna pasta bake | spaghetti | tuna pasta, tuna casserole, tuna noodle casserole | gluten
   - | 20121:170 + 15121:60 + 06166:90 + 01009:25 | 1 plate=345, cup=230
 
@@ -303,7 +318,7 @@ Cheese ravioli | spaghetti | ravioli | gluten, milk, egg
 Mushroom risotto | shallow-pan-of-food | risotto
   - | 20053:210 + 11261:60 + 06700:50 + 01032:15 + 01001:12 | 1 plate=347, cup=230
 
-Chicken parmesan | poultry-leg | chicken parmigiana, chicken parm | gluten, milk, egg
+Chicken parmesan | poultry-leg | chicken parmigiana, chicken parm, chicken parmi, chicken parma | gluten, milk, egg
   - | 36059 | 1 piece=250
 
 Aubergine parmigiana | eggplant | eggplant parmesan | egg?
@@ -340,42 +355,45 @@ Tofu stir-fry | takeout-box | | soy, gluten, sesame?
   - | 16426:40 + 11091:30 + 11823:22 + 16123:4 + 04582:4 | 1.5 cup=180
 
 Sweet and sour chicken | takeout-box | | gluten, egg, soy?
-  - | 36621 | 250 g
+  - | 36621 | 250 g, cup=160
 
 Sweet and sour pork | takeout-box | | gluten, egg, soy?
-  - | 36622 | 250 g
+  - | 36622 | 250 g, cup=160
 
 Kung pao chicken | takeout-box | kung po chicken | peanut, soy, gluten
-  - | 36619 | 280 g
+  - | 36619 | 280 g, cup=160
 
 General Tso's chicken | takeout-box | | soy, gluten, egg, sesame?
-  - | 36618 | 250 g
+  - | 36618 | 250 g, cup=160
 
 Orange chicken | takeout-box | | soy, gluten, egg, sesame?
-  - | 36629 | 250 g
+  - | 36629 | 250 g, cup=160
 
 Sesame chicken | takeout-box | | soy, gluten, egg
-  - | 36633 | 250 g
+  - | 36633 | 250 g, cup=160
 
 Lemon chicken | takeout-box | | gluten, egg, soy?
-  - | 36617 | 250 g
+  - | 36617 | 250 g, cup=160
 
 Teriyaki chicken | takeout-box | | soy, gluten, sesame?
-  - | 05098:85 + 06112:15 | 180 g
+  - | 05098:85 + 06112:15 | 180 g, cup=160
 
-Chicken rice bowl | takeout-box | teriyaki bowl, rice bowl | soy, gluten, sesame?
+Teriyaki salmon | fish | | soy, gluten, sesame?
+  - | 15237:85 + 06112:15 | 1 fillet=155
+
+Chicken rice bowl | takeout-box | teriyaki bowl, rice bowl, teriyaki chicken bowl | soy, gluten, sesame?
   - | 22958 | 1 bowl=340
 
 Pad thai | takeout-box | chicken pad thai | shellfish?, soy?
   - | 20134:190 + 05013:60 + 01132:40 + 11043:30 + 16390:14 + 04582:14 + 06179:10 + 19334:12 | 1 plate=370, cup=200
 
-Vegetable spring roll | takeout-box | spring roll | soy, gluten, sesame?
+Vegetable spring roll | takeout-box | spring roll | soy, gluten, sesame?, egg?
   - | 22955 | 2 roll=50
 
 Pork egg roll | takeout-box | egg roll | soy, gluten, sesame?
   - | 22953 | 1 roll=85
 
-Pork dumplings | dumpling | dumplings, gyoza, potstickers, wontons, dim sum | soy, gluten, sesame?
+Pork dumplings | dumpling | dumplings, gyoza, potstickers, wontons, dim sum, dim sim | soy, gluten, sesame?, egg?, shellfish?
   - | 32013 | 6 piece=29
 
 Pierogi | dumpling | potato dumplings | gluten, milk, egg
@@ -384,7 +402,7 @@ Pierogi | dumpling | potato dumplings | gluten, milk, egg
 Steamed pork bun | dumpling | bao, bao bun, pork bun | soy, gluten, sesame?
   - | 18342:60 + 22972:35 | 1 bun=95
 
-Salmon sushi roll * | sushi | sushi, sushi roll, maki, salmon roll, salmon sushi | soy?, sesame?
+Salmon sushi roll * | sushi | sushi, sushi roll, maki, salmon roll, salmon sushi, salmon avocado roll | soy?, sesame?
   - | 20053:70 + 15236:20 + 09037:6 + 19335:2 + 02053:2 | 8 piece=28, roll=200
 
 California roll | sushi | | sesame?
@@ -408,7 +426,7 @@ Salmon poke bowl | sushi | poke bowl, poke
 Bibimbap | steaming-bowl
   - | 20053:220 + 23565:70 + 01128:46 + 11458:45 + 11125:35 + 11043:35 + 04058:7 + 16123:10 | 1 bowl=468
 
-Chicken curry * | curry-rice | curry, chicken madras, chicken jalfrezi, chicken balti
+Chicken curry * | curry-rice | curry, chicken madras, chicken jalfrezi, chicken balti, chicken bhuna
   - | 05013:38 + 11531:32 + 11283:18 + 01116:6 + 04582:4.5 + 02015:1 + 02047:0.5 | 1 bowl=300, cup=240
 
 Chicken tikka masala | curry-rice | tikka masala | tree_nuts?
@@ -420,10 +438,13 @@ Butter chicken | curry-rice | murgh makhani | tree_nuts?
 Chicken korma | curry-rice | korma
   - | 05064:38 + 01116:20 + 11283:20 + 01053:12 + 12087:6 + 04582:3 + 02015:1 + 02047:0.5 | 1 bowl=300, cup=240
 
+Chicken katsu curry | curry-rice | katsu curry | soy?, milk?
+  - | 20045:220 + 05064:110 + 18079:22 + 01123:8 + 04582:20 + 11283:50 + 06194:80 + 20081:8 + 02015:4 | 1 plate=522
+
 Tandoori chicken | poultry-leg | chicken tikka
   - | 05098:88 + 01116:10 + 02015:1.5 + 02047:0.5 | 180 g
 
-Lamb curry | curry-rice | rogan josh, lamb rogan josh, goat curry, vindaloo | milk?
+Lamb curry | curry-rice | rogan josh, lamb rogan josh, goat curry, vindaloo, lamb bhuna, lamb madras | milk?
   - | 17060:38 + 11531:34 + 11283:22 + 04582:4.5 + 02015:1 + 02047:0.5 | 1 bowl=300, cup=240
 
 Beef curry | curry-rice | beef madras, beef rendang
@@ -495,11 +516,11 @@ Cottage pie | pie | | gluten?
 Fish pie | pie
   - | 11934:45 + 15016:20 + 15237:10 + 06166:25 | 1 serving=380, cup=245
 
-Chicken pie | pie | chicken pot pie, pot pie | gluten, milk
-  - | 22906 | 1 pie=302
+Chicken pie | pie | chicken pot pie, pot pie, chicken and mushroom pie, chicken and leek pie | gluten, milk
+  - | 22906 | 1 pie=302, slice=150
 
-Steak pie | pie | beef pie, meat pie, beef pot pie, steak and kidney pie | gluten, milk?
-  - | 22529 | 1 pie=268
+Steak pie | pie | beef pie, meat pie, beef pot pie, steak and kidney pie, steak and ale pie | gluten, milk?
+  - | 22529 | 1 pie=268, slice=150
 
 Cornish pasty | pie | pasty
   - | 18336:42 + 23090:20 + 11367:26 + 11436:12 | 1 pasty=220
@@ -508,7 +529,7 @@ Sausage roll | croissant
   - | 18211:42 + 07064:48 + 14411:10 | 1 roll=105
 
 Pork pie | pie
-  - | 18336:45 + 10220:50 + 06172:5 | 1 pie=140
+  - | 18336:45 + 10220:50 + 06172:5 | 1 pie=140, slice=70
 
 Quiche Lorraine | pie | quiche
   - | 18336:25 + 01123:28 + 01050:27 + 01023:12 + 10862:8 | 1 slice=140
@@ -595,7 +616,7 @@ Grilled chicken salad | green-salad
   - | 05747:100 + 11251:100 + 11529:50 + 11205:40 + 04114:25 | 1 bowl=315, cup=100
 
 Chicken salad | green-salad | chicken mayo, coronation chicken
-  - | 05064:66 + 04025:19 + 11143:15 | 0.5 cup=220
+  - | 05064:66 + 04025:19 + 11143:15 | 0.75 cup=220
 
 Cobb salad | green-salad | chef salad
   - | 11251:110 + 05064:70 + 01129:50 + 09037:45 + 11529:45 + 10862:16 + 01004:20 + 04114:25 | 1 bowl=381, cup=110

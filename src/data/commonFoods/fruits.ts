@@ -89,13 +89,13 @@ Rhubarb | strawberry
   stewed | 09310 | 1 cup=240
 
 Blueberries * | blueberries
-  - | 09050 | 0.5 cup=148
-  frozen | 09054 | 0.5 cup=155, package=567
-  dried | 09163 | 0.5 cup=160
+  - | 09050 | 0.5 cup=148, berry=1.4
+  frozen | 09054 | 0.5 cup=155, package=567, berry=1.4
+  dried | 09163 | 0.5 cup=160, berry=1.4
 
 Blackberries | blueberries
-  - | 09042 | 1 cup=144
-  frozen | 09048 | 1 cup=151, package=510
+  - | 09042 | 1 cup=144, berry=5
+  frozen | 09048 | 1 cup=151, package=510, berry=5
 
 Mixed berries * | blueberries | berries, summer fruits, forest fruits
   - | 09316:40 + 09050:30 + 09302:15 + 09042:15 | 1 cup=145, handful=70
@@ -199,7 +199,7 @@ Dried mango | mango
   - | 09178 | 40 g
 
 Papaya | mango | pawpaw
-  - | 09226 | 1 cup=145, small=157, large=781, medium=157
+  - | 09226 | 1 cup=145, small=157, large=781, medium=300
 
 Passion fruit | mango | passionfruit
   - | 09231 | 2 medium=18, cup=236
@@ -220,26 +220,26 @@ Dragon fruit | mango | pitaya
   - | ~09287 | 1 cup=180, medium=200
 
 Tamarind | mango | tamarind paste
-  - | 09322 | 1 tbsp=15, cup=120, medium=2
+  - | 09322 | 1 tbsp=15, cup=240, pod=2
 
 Pineapple | pineapple
-  - | 09266 | 1 cup=165, slice=166, medium=905
+  - | 09266 | 1 cup=165, slice=84, medium=905
   canned | 09268 | 1 cup=249, slice=47
 
 Kiwi | kiwi-fruit | kiwifruit, kiwi fruit
   - | 09148 | 1 medium=69, cup=180
 
 Watermelon * | watermelon
-  - | 09326 | 1 cup=152, slice=286, medium=4500, wedge=286, watermelon=12.2
+  - | 09326 | 1 cup=152, slice=286, medium=4500, wedge=286
 
 Cantaloupe | melon | melon, cantaloupe melon, rockmelon
-  - | 09181 | 1 cup=160, slice=69, medium=552, large=814, wedge=102, small=441, cantaloupe=13.8
+  - | 09181 | 1 cup=160, slice=69, medium=552, large=814, wedge=102, small=441
 
 Honeydew melon | melon | honeydew, galia melon
   - | 09184 | 1 cup=170, slice=125, melon=1000, wedge=125
 
 Avocado * | avocado | avo
-  - | 09037 | 0.5 medium=150, avocado=201, cup=150
+  - | 09037 | 0.5 medium=150, cup=150
 
 Black olives | olive | olives, ripe olives
   - | 09193 | 5 olive=4, cup=135, tbsp=8.4, large=4.4, small=3.2

@@ -32,7 +32,7 @@ Wild rice | cooked-rice
   cooked | 20089 | 1 cup=164
   dry | 20088 | 1 cup=160
 
-Rice pilaf | cooked-rice | pilau rice, pilaf, pilau | gluten, milk?
+Rice pilaf | cooked-rice | pilau rice, pilaf, pilau | gluten, milk?, soy?
   - | 32003 | 1 cup=238
 
 Spanish rice | cooked-rice | mexican rice
@@ -53,7 +53,7 @@ Couscous | sheaf-of-rice | whole-wheat couscous
   dry | 20028 | 1 cup=173
 
 Bulgur wheat | sheaf-of-rice | bulgur, bulghur, cracked wheat
-  cooked | 20013 | 1 cup=182, tbsp=8.4
+  cooked | 20013 | 1 cup=182
   dry | 20012 | 1 cup=140
 
 Pearl barley | sheaf-of-rice | barley
@@ -134,7 +134,7 @@ Gluten-free pasta | spaghetti | corn pasta
   dry | 20091 | 1 cup=105
 
 Cheese tortellini | spaghetti | tortellini, tortelloni | gluten, egg, milk
-  - | 22901 | 1 cup=108
+  - | 22901 | 1.5 cup=108
 
 Gnocchi | spaghetti | potato gnocchi | gluten
   - | 11367:70 + 20081:25 + 01123:5 | 1 cup=170
@@ -145,21 +145,21 @@ Egg noodles * | steaming-bowl | noodles | gluten, egg
 
 Rice noodles | steaming-bowl | rice vermicelli, pad thai noodles
   cooked | 20134 | 1 cup=176
-  dry | 20133 | 56 g
+  dry | 20133 | 56 g, cup=90
 
 Soba noodles | steaming-bowl | soba, buckwheat noodles | gluten
   cooked | 20115 | 1 cup=114
-  dry | 20114 | 56 g
+  dry | 20114 | 56 g, cup=90
 
 Udon noodles | steaming-bowl | udon, somen noodles, wheat noodles | gluten
   cooked | 20117 | 1 cup=176
-  dry | 20116 | 56 g
+  dry | 20116 | 56 g, cup=90
 
 Glass noodles | steaming-bowl | cellophane noodles, bean thread noodles
   cooked | 16082:25 + 14411:75 | 1 cup=140
   dry | 16082 | 1 cup=140
 
-Instant noodles | steaming-bowl | ramen noodles, instant ramen, pot noodle, cup noodles | gluten, soy?
+Instant noodles | steaming-bowl | ramen noodles, instant ramen, pot noodle, cup noodles, maggi noodles, mi goreng | gluten, soy?
   cooked | 06583:85 + 14411:200 | 1 package=285, cup=200
   dry | 06583 | 1 package=85, cup=60
 
@@ -174,27 +174,27 @@ Porridge made with milk | bowl-with-spoon | oatmeal made with milk, porridge wit
   - | 08120:40 + 01079:220 | 1 bowl=260, cup=240
 
 Oats * | bowl-with-spoon | rolled oats, porridge oats, quick oats, old-fashioned oats, steel-cut oats, oat flakes | gluten?
-  - | 08120 | 0.5 cup=81, tbsp=5
+  - | 08120 | 0.5 cup=81, tbsp=5, bowl=50
 
 Instant oatmeal | bowl-with-spoon | instant oats, instant porridge | gluten?
   cooked | 08123 | 1 packet=177, cup=234
-  dry | 08122 | 1 packet=28
+  dry | 08122 | 1 packet=28, cup=81
 
 Overnight oats | bowl-with-spoon | bircher muesli
   - | 08120:45 + 01079:120 + 01287:60 + 12006:6 + 19296:9 | 1 jar=240, cup=240
 
 Chia pudding | bowl-with-spoon
-  - | 12006:28 + 01079:160 + 19353:12 | 1 jar=200
+  - | 12006:28 + 01079:160 + 19353:12 | 1 jar=200, cup=240
 
 Cream of wheat | bowl-with-spoon | farina, semolina porridge
   cooked | 08113 | 1 cup=240, tbsp=15
   dry | 08172 | 1 cup=176, tbsp=10.9
 
 Granola * | bowl-with-spoon | | gluten, tree_nuts?
-  - | 08037 | 0.5 cup=122
+  - | 08037 | 0.5 cup=122, bowl=60
 
 Muesli | bowl-with-spoon | | gluten, tree_nuts, milk?
-  - | 43218 | 0.5 cup=82
+  - | 43218 | 0.5 cup=82, bowl=60
 
 Corn flakes * | bowl-with-spoon | cereal, breakfast cereal, corn flakes cereal | gluten
   - | 08020 | 1 cup=28, bowl=40
@@ -217,11 +217,11 @@ Frosted flakes | bowl-with-spoon | frosties | gluten
 Raisin bran | bowl-with-spoon | sultana bran, fruit and fibre | gluten
   - | 08060 | 1 cup=59
 
-Special K | bowl-with-spoon | | gluten
+Special K | bowl-with-spoon | | gluten, milk?
   - | 08067 | 1 cup=31
 
-Weetabix | bowl-with-spoon | wheat biscuits, weet-bix | gluten
-  - | 42237 | 2 biscuit=18, cup=57
+Weetabix | bowl-with-spoon | wheat biscuits, weet-bix, weetbix | gluten
+  - | 42237 | 2 biscuit=18, cup=57, bowl=36
 
 Shredded wheat | bowl-with-spoon | wheat cereal, wholegrain cereal, shreddies | gluten
   - | 08148 | 1 cup=49

@@ -129,7 +129,7 @@ Natto | oden | | soy
 Miso | jar | miso paste | soy, gluten?
   - | 16112 | 1 tbsp=17, cup=275
 
-Veggie burger patty | hamburger | veggie burger, bean burger, plant-based burger, black bean burger | soy, gluten, egg?
+Veggie burger patty | hamburger | bean burger, plant-based burger, black bean burger | soy, gluten, egg?
   - | 16147 | 1 patty=70
 
 Vegetarian sausage | hot-dog | veggie sausage, vegan sausage | soy, gluten, egg?
@@ -137,6 +137,9 @@ Vegetarian sausage | hot-dog | veggie sausage, vegan sausage | soy, gluten, egg?
 
 Soya mince | oden | veggie mince, meatless crumbles, plant-based mince | soy, gluten?
   - | ~43137 | 85 g, cup=110, slice=56
+
+Quorn | oden | quorn mince, quorn pieces, mycoprotein | egg, gluten?, milk?
+  - | ~16159 | 100 g, cup=130
 
 Textured vegetable protein | oden | tvp | soy
   - | 16106 | 0.25 cup=88
@@ -147,7 +150,7 @@ Meat-free chicken | oden | vegetarian chicken, vegan chicken | soy, gluten?
 Seitan | oden | | gluten, soy?
   - | 48052:35 + 14411:62 + 16123:3 | 85 g
 
-Peanut butter * | peanuts | smooth peanut butter, creamy peanut butter, pb, nut butter
+Peanut butter * | peanuts | smooth peanut butter, creamy peanut butter, pb
   - | 16098 | 2 tbsp=16, cup=258
   reduced-fat | 16150 | 2 tbsp=18, cup=258
 
@@ -155,7 +158,7 @@ Crunchy peanut butter | peanuts | chunky peanut butter
   - | 16097 | 2 tbsp=16, cup=258
 
 Powdered peanut butter | peanuts | peanut flour, peanut butter powder
-  - | 16100 | 2 tbsp=6, cup=60
+  - | 16100 | 2 tbsp=6, cup=96
 
 Peanuts * | peanuts | groundnuts, monkey nuts, dry-roasted peanuts
   - | 16390 | 1 handful=28, peanut=1, cup=146
@@ -175,7 +178,7 @@ Almonds * | chestnut
   roasted | 12063 | 1 handful=28, almond=1.2, cup=138
 
 Walnuts * | chestnut
-  - | 12155 | 1 handful=28, half=2, cup=117
+  - | 12155 | 1 handful=28, walnut=4, half=2, cup=117
 
 Cashews | chestnut | cashew nuts
   - | 12087 | 1 handful=28, cup=137, cashew=1.6
@@ -185,10 +188,10 @@ Pecans | chestnut | pecan nuts
   - | 12142 | 1 handful=28, half=1.5, cup=109
 
 Pistachios | chestnut | pistachio nuts
-  - | 12152 | 1 handful=28, cup=123
+  - | 12152 | 1 handful=28, cup=123, nut=0.7
 
 Hazelnuts | chestnut | filberts
-  - | 12120 | 1 handful=28, cup=115
+  - | 12120 | 1 handful=28, cup=115, nut=1.4
 
 Macadamia nuts | chestnut | macadamias
   - | 12131 | 1 handful=28, nut=2.6, cup=134
@@ -205,13 +208,16 @@ Chestnuts | chestnut
 Almond butter | jar
   - | 12195 | 2 tbsp=16, cup=250
 
+Mixed nut butter | jar | nut butter | peanut, tree_nuts
+  - | ~12195 | 2 tbsp=16, cup=250
+
 Cashew butter | jar
   - | 12088 | 2 tbsp=16
 
 Ground almonds | chestnut | almond flour, almond meal
   - | 12062 | 0.25 cup=100, tbsp=6.3
 
-Marzipan | chestnut | almond paste
+Marzipan | chestnut | almond paste | egg?
   - | 12071 | 30 g, cup=227
 
 Coconut | coconut | coconut meat

@@ -65,8 +65,11 @@ Fried chicken | poultry-leg | kfc, southern fried chicken | gluten, milk?, egg?
 Chicken nuggets * | poultry-leg | nuggets, mcnuggets, popcorn chicken | gluten, milk?, egg?, soy?
   - | 21229 | 6 piece=16
 
-Chicken tenders | poultry-leg | chicken fingers, chicken goujons, breaded chicken, chicken schnitzel, chicken katsu, crispy chicken | gluten, milk?, egg?
+Chicken tenders | poultry-leg | chicken fingers, chicken goujons, breaded chicken, crispy chicken | gluten, milk?, egg?
   - | 21401 | 3 piece=30, strip=30
+
+Chicken schnitzel | poultry-leg | chicken katsu, chicken schnitty, schnitty | milk?
+  - | 05064:72 + 18079:15 + 01123:5 + 04582:8 | 1 piece=170
 
 Buffalo wings | poultry-leg | hot wings, buffalo chicken wings
   - | 05103:88 + 06168:8 + 01001:4 | 6 wing=32
@@ -317,12 +320,12 @@ Pulled pork | cut-of-meat | barbecue pork
   - | 22972 | 0.5 cup=249
 
 Pork ribs | meat-on-bone | ribs, spare ribs, spareribs
-  cooked | 10940 | 4 rib=35
-  raw | 10088 | 4 rib=35
+  cooked | 10940 | 4 rib=35, rack=420
+  raw | 10088 | 4 rib=35, rack=420
 
 Baby back ribs | meat-on-bone | barbecue ribs
-  cooked | 10193 | 4 rib=35
-  raw | 10192 | 4 rib=35
+  cooked | 10193 | 4 rib=35, rack=420
+  raw | 10192 | 4 rib=35, rack=420
 
 Lamb * | meat-on-bone | mutton
   cooked | 17002 | 120 g, cup=140
@@ -392,7 +395,7 @@ Pepperoni | bacon
   - | 07057 | 10 slice=2, cup=138
 
 Chorizo | bacon | chorizo sausage
-  - | 07019 | 30 g, slice=5, link=60
+  - | 07019 | 30 g, slice=5, link=60, cup=130
 
 Pastrami | bacon
   - | 13355 | 2 slice=28
@@ -413,7 +416,7 @@ Liver pâté | bacon | pate, liverwurst, chicken liver pate | milk?, egg?
   - | 07055 | 2 tbsp=13
 
 Beef jerky | bacon | jerky, biltong | soy?, gluten?
-  - | 19002 | 28 g
+  - | 19002 | 28 g, cup=85
 
 Pork sausage * | hot-dog | sausage, banger, sausage meat | gluten?
   cooked | 07064 | 2 link=45, patty=27, cup=135
@@ -427,11 +430,11 @@ Italian sausage | hot-dog
   cooked | 07089 | 1 link=83
   raw | 07036 | 1 link=113
 
-Bratwurst | hot-dog | brat
+Bratwurst | hot-dog | brat | milk?
   - | 07013 | 1 link=85
 
 Smoked sausage | hot-dog | kielbasa, polish sausage, andouille, andouille sausage
-  - | 07968 | 85 g, link=370
+  - | 07968 | 1 link=85
 
 Beef sausage | hot-dog
   - | 07956 | 1 link=43
@@ -439,11 +442,11 @@ Beef sausage | hot-dog
 Chicken sausage | hot-dog
   - | 07923 | 1 link=84
 
-Frankfurter | hot-dog | wiener, hot dog sausage, frank
-  - | 07022 | 1 frank=48, frankfurter=50
+Frankfurter | hot-dog | wiener, hot dog sausage, frank | gluten?, milk?, soy?
+  - | 07022 | 1 frank=48
 
-Turkey frankfurter | hot-dog | turkey hot dog
-  - | 07025 | 1 frank=45, frankfurter=45
+Turkey frankfurter | hot-dog | turkey hot dog | gluten?, milk?, soy?
+  - | 07025 | 1 frank=45
 
 Black pudding | hot-dog | blood sausage | gluten
   - | 07005 | 2 slice=25

@@ -61,7 +61,7 @@ Sole | fish | plaice, flounder | fish
   cooked | 15029 | 1 fillet=127
   raw | 15028 | 1 fillet=163
 
-Sea bass | fish | bass, seabass, branzino, sea bream | fish
+Sea bass | fish | bass, seabass, branzino, sea bream, barramundi | fish
   cooked | 15092 | 1 fillet=101
   raw | 15091 | 1 fillet=129
 
@@ -82,10 +82,10 @@ Sardines | fish | pilchards | fish
   - | 15088 | 1 can=92, small=12, sardine=12, cup=149
 
 Sardines in tomato sauce | fish | | fish
-  - | 15089 | 1 can=120, cup=89
+  - | 15089 | 1 can=120, sardine=38
 
 Anchovies | fish | anchovy paste | fish
-  - | 15002 | 3 anchovy=4, fillet=4, tsp=5, can=45, anchovie=4
+  - | 15002 | 3 anchovy=4, fillet=4, tsp=5, can=45
 
 Herring | fish | | fish
   cooked | 15040 | 1 fillet=143
@@ -154,6 +154,9 @@ Prawns * | shrimp | king prawns, tiger prawns, jumbo shrimp | shellfish
 
 Breaded prawns | fried-shrimp | fried shrimp, scampi, tempura prawns, popcorn shrimp | shellfish, gluten, egg?
   - | 15150 | 85 g, large=7.5
+
+Garlic butter prawns | shrimp | shrimp scampi, garlic prawns | shellfish
+  - | 15271:82 + 01001:9 + 04053:4 + 11215:2 + 09152:3 | 150 g, cup=145
 
 Crab | crab | crab meat, crabmeat | shellfish
   cooked | 15140 | 85 g, cup=118

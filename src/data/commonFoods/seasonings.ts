@@ -81,7 +81,7 @@ Star anise | salt | anise, aniseed, anise seed
 Saffron | salt | saffron threads
   - | 02037 | 1 pinch=0.1, tsp=0.7, tbsp=2.1
 
-Taco seasoning | salt | fajita seasoning, taco seasoning mix, cajun seasoning, seasoning, seasoning mix, seasoning blend
+Taco seasoning | salt | fajita seasoning, taco seasoning mix, cajun seasoning, seasoning, seasoning mix, seasoning blend | milk?
   - | 02075 | 1 tsp=2.9, packet=28, package=28
 
 Poultry seasoning | salt

@@ -3,74 +3,74 @@ export const SNACKS_AND_SWEETS = `
 Crisps * | popcorn | potato chips, chips, potato crisps, ready salted crisps
   - | 19411 | 1 bag=28, cup=20, chip=2
 
-Flavoured crisps | popcorn | barbecue chips, salt and vinegar crisps, cheese and onion crisps | milk?
-  - | 19042 | 1 bag=28
+Flavoured crisps | popcorn | barbecue chips, salt and vinegar crisps, cheese and onion crisps | milk?, gluten?
+  - | 19042 | 1 bag=28, cup=20
 
 Baked crisps | popcorn | baked chips, baked potato chips
   - | 42283 | 1 bag=28, cup=34
 
-Stacked crisps | popcorn | pringles | gluten
-  - | 19410 | 28 g, can=198
+Stacked crisps | popcorn | pringles | gluten, milk?
+  - | 19410 | 28 g, can=198, crisp=2, cup=25
 
 Tortilla chips | popcorn | nacho chips
   - | 19056 | 28 g, cup=26, chip=2.5
   baked | 19433 | 28 g, cup=26, chip=2.5
 
 Nacho cheese tortilla chips | popcorn | doritos | milk
-  - | 19057 | 1 bag=28
+  - | 19057 | 1 bag=28, chip=2.5, cup=26
 
 Corn chips | popcorn | fritos
   - | 19003 | 1 bag=28, cup=35
 
 Cheese puffs | popcorn | cheetos, wotsits
-  - | 19008 | 1 bag=28
+  - | 19008 | 1 bag=28, cup=35
 
 Vegetable crisps | popcorn | veggie chips
-  - | 25040 | 1 bag=28
+  - | 25040 | 1 bag=28, cup=20
 
 Sweet potato crisps | popcorn | sweet potato chips
-  - | 25012 | 1 bag=28
+  - | 25012 | 1 bag=28, cup=20
 
 Plantain chips | popcorn
-  - | 25027 | 1 bag=28
+  - | 25027 | 1 bag=28, cup=35
 
 Banana chips | popcorn | dried banana
   - | 19400 | 28 g, cup=72
 
 Pitta chips | popcorn | | gluten
-  - | 25037 | 1 bag=28
+  - | 25037 | 1 bag=28, cup=35
 
 Prawn crackers | popcorn
-  - | 25070 | 20 g
+  - | 25070 | 20 g, cup=20
 
 Pork scratchings | popcorn | pork rinds, chicharrones
-  - | 19041 | 1 bag=28
+  - | 19041 | 1 bag=28, cup=20
 
 Popcorn * | popcorn | air-popped popcorn, popped popcorn
   - | 19034 | 3 cup=8
 
 Buttered popcorn | popcorn | microwave popcorn, cinema popcorn, movie popcorn | milk
-  - | 25026 | 3 cup=7.9
+  - | 25026 | 3 cup=7.9, bag=87, small=50, medium=100, large=150
 
 Toffee popcorn | popcorn | caramel popcorn, sweet popcorn, kettle corn | milk
   - | 19039 | 1 cup=35
 
 Wasabi peas | pea-pod | | gluten?
-  - | 25066 | 28 g
+  - | 25066 | 28 g, cup=130
 
 Corn nuts | ear-of-corn
-  - | 19401 | 28 g
+  - | 19401 | 28 g, cup=85
 
-Bombay mix | peanuts | snack mix | peanut, gluten?, soy?
-  - | ~19031 | 28 g
+Bombay mix | peanuts | snack mix | peanut, gluten?, soy?, tree_nuts?
+  - | ~19031 | 28 g, cup=85
 
 Pretzels | pretzel | pretzel sticks | gluten
-  - | 19047 | 28 g, cup=40
+  - | 19047 | 28 g, cup=40, pretzel=3
 
 Soft pretzel | pretzel | | gluten
   - | 43109 | 1 medium=115, large=143, small=62
 
-Crackers * | rice-cracker | ritz crackers, butter crackers | gluten
+Crackers * | rice-cracker | ritz crackers, butter crackers | gluten, milk?, soy?
   - | 18229 | 5 cracker=3.2, cup=52
 
 Saltine crackers | rice-cracker | saltines, cream crackers, soda crackers, oyster crackers | gluten
@@ -101,7 +101,7 @@ Rice cakes | rice-cracker
   - | 19051 | 2 cake=9
 
 Rice crackers | rice-cracker | | soy?
-  - | 25071 | 28 g
+  - | 25071 | 28 g, cup=35
 
 Granola bar * | chocolate-bar | cereal bar, muesli bar, oat bar, snack bar | gluten, tree_nuts?, peanut?
   - | 19015 | 1 bar=25
@@ -109,20 +109,20 @@ Granola bar * | chocolate-bar | cereal bar, muesli bar, oat bar, snack bar | glu
 Chewy granola bar | chocolate-bar | chocolate chip granola bar | gluten, milk, soy, tree_nuts?, peanut?
   - | 19404 | 1 bar=28
 
-Protein bar * | chocolate-bar | | milk, soy, tree_nuts?, peanut?
+Protein bar * | chocolate-bar | quest bar | milk, soy, tree_nuts?, peanut?
   - | 25067 | 1 bar=60
 
 Energy bar | chocolate-bar | clif bar | soy, gluten, tree_nuts?, peanut?
   - | 25051 | 1 bar=68
 
-Fruit and nut bar | chocolate-bar | nut bar | tree_nuts, peanut, gluten
+Fruit and nut bar | chocolate-bar | nut bar, kind bar | tree_nuts, peanut, gluten
   - | 19406 | 1 bar=40
 
-Flapjack | chocolate-bar | | gluten, milk
+Flapjack | chocolate-bar | | gluten, milk, tree_nuts?
   - | 43100 | 1 bar=60
 
-Milk chocolate * | chocolate-bar | chocolate, chocolate bar, candy bar, dairy milk | milk, soy?
-  - | 19120 | 1 bar=44, square=6, cup=168
+Milk chocolate * | chocolate-bar | chocolate, chocolate bar, candy bar, dairy milk, cadbury dairy milk, hershey bar | milk, soy?, tree_nuts?
+  - | 19120 | 1 bar=44, square=6, cup=168, piece=10
 
 Dark chocolate * | chocolate-bar | 70% dark chocolate, 85% dark chocolate, bittersweet chocolate, plain chocolate | milk?, soy?
   - | 19904 | 2 square=10, bar=100, cup=170
@@ -136,7 +136,7 @@ Chocolate chips | chocolate-bar | semisweet chocolate, semi-sweet chocolate, sem
 Chocolate with almonds | chocolate-bar | chocolate almonds | milk, soy?
   - | 19132 | 1 bar=41
 
-Chocolate truffle | chocolate-bar | chocolates, truffle | milk, soy?
+Chocolate truffle | chocolate-bar | chocolates, truffle | milk, soy?, tree_nuts?
   - | 19138 | 2 piece=12
 
 Chocolate raisins | chocolate-bar | | milk, soy?
@@ -158,7 +158,7 @@ Mars bar | chocolate-bar | milky way | milk, egg, gluten, soy
   - | 19135 | 1 bar=51
 
 M&M's | candy | smarties | milk, soy, peanut?
-  - | 19141 | 1 package=48, cup=208
+  - | 19141 | 1 package=48, cup=208, piece=1
 
 Peanut M&M's | candy | | milk, soy, peanut
   - | 19140 | 1 package=49, cup=170
@@ -179,10 +179,10 @@ Lollipop | lollipop | lolly
   - | ~19107 | 1 piece=12
 
 Skittles | candy
-  - | 19370 | 40 g, cup=205
+  - | 19370 | 40 g, cup=205, piece=1
 
 Candy floss | candy | cotton candy
-  - | ~19335 | 30 g
+  - | ~19335 | 30 g, cup=8
 
 Candy corn | candy | fondant | egg?
   - | 19099 | 30 g
@@ -219,10 +219,10 @@ Chewing gum | candy | gum
   sugar-free | 43060 | 1 piece=2
 
 Chocolate chip cookie * | cookie | cookie | gluten, milk, egg, soy?
-  - | 18159 | 1 cookie=16, large=40, medium=10
+  - | 18159 | 1 cookie=16, large=40
 
-Oatmeal cookie | cookie | oatmeal raisin cookie, hobnob, oat biscuit | gluten, milk?, egg?
-  - | 18178 | 1 cookie=18, large=18
+Oatmeal cookie | cookie | oatmeal raisin cookie, hobnob, oat biscuit, anzac biscuit | gluten, milk?, egg?
+  - | 18178 | 1 cookie=18
 
 Peanut butter cookie | cookie | | gluten, milk?, egg?
   - | 18185 | 2 cookie=31
@@ -239,8 +239,11 @@ Shortbread | cookie | shortbread biscuit | gluten, milk
 Digestive biscuit * | cookie | biscuit, digestive | gluten, milk?, egg?
   - | ~18192 | 2 biscuit=15
 
-Chocolate digestive | cookie | chocolate biscuit | gluten, milk, soy?
+Chocolate digestive | cookie | chocolate biscuit, tim tam | gluten, milk, soy?
   - | 18174 | 2 biscuit=17
+
+Jaffa cake | cookie | | gluten, egg
+  - | 18133:40 + 19303:42 + 19080:18 | 2 piece=12
 
 Rich tea biscuit | cookie | rich tea, marie biscuit | gluten, milk?, egg?
   - | 28351 | 2 biscuit=8
@@ -267,7 +270,7 @@ Vanilla wafers | cookie | | gluten, milk?, egg?
   - | 18212 | 8 wafer=4, large=6, medium=4, small=3, cup=80
 
 Animal crackers | cookie | | gluten, milk?, egg?
-  - | 28399 | 30 g, cracker=2.5
+  - | 28399 | 30 g, cracker=2.5, cup=85
 
 Ladyfingers | cookie | sponge fingers | gluten, egg
   - | 18175 | 2 piece=11, ladyfinger=11
@@ -285,10 +288,10 @@ Biscotti | cookie | | gluten, egg
   - | 20081:48 + 19335:27 + 12061:17 + 01133:5 + 01145:3 | 1 piece=25
 
 Brownie * | chocolate-bar | chocolate brownie | gluten, egg, milk, tree_nuts?
-  - | 18151 | 1 piece=56, large=56
+  - | 18151 | 1 piece=56
 
 Chocolate cake * | shortcake | chocolate fudge cake | gluten, egg, milk
-  - | 18096 | 1 slice=90, cake=1660
+  - | 18096 | 1 slice=90
 
 Birthday cake | birthday-cake | cake, vanilla cake, iced cake, victoria sponge, red velvet cake | gluten, egg, milk
   - | 18141 | 1 slice=90
@@ -327,7 +330,7 @@ Cupcake | cupcake | fairy cake | gluten, egg, milk
   - | ~18141 | 1 cupcake=65
 
 Blueberry muffin * | cupcake | muffin | gluten, egg, milk
-  - | 18274 | 1 medium=113, small=66, large=139, muffin=31
+  - | 18274 | 1 medium=113, small=66, large=139
 
 Chocolate chip muffin | cupcake | chocolate muffin | gluten, egg, milk
   - | 18146:85 + 19080:15 | 1 medium=113
@@ -341,8 +344,11 @@ Corn muffin | cupcake | | gluten, egg, milk
 Éclair | shortcake | cream puff, profiterole, chocolate eclair | gluten, egg, milk
   - | 18969 | 1 piece=60
 
+Vanilla slice | shortcake | custard slice, mille-feuille | gluten, egg, milk
+  - | 18211:28 + 19168:57 + 19336:15 | 1 piece=120
+
 Glazed doughnut * | doughnut | doughnut, ring doughnut | gluten, egg, milk
-  - | 18255 | 1 medium=64, doughnut=13, large=75, small=31
+  - | 18255 | 1 medium=64, large=75, small=31
 
 Jam doughnut | doughnut | jelly doughnut | gluten, egg, milk
   - | 18256 | 1 doughnut=85
@@ -359,11 +365,17 @@ Baklava | pie
 Swiss roll | shortcake | snack cake | gluten, egg, milk
   - | 18128 | 1 slice=40
 
-Trifle | shortcake | | gluten, egg, milk
-  - | 19168:38 + 18133:20 + 09316:15 + 19173:15 + 01053:12 | 1 serving=150
+Lamington | shortcake | | gluten, egg, milk
+  - | 18133:55 + 19226:32 + 12108:13 | 1 piece=65
 
-Meringue | shortcake | pavlova
+Trifle | shortcake | | gluten, egg, milk
+  - | 19168:38 + 18133:20 + 09316:15 + 19173:15 + 01053:12 | 1 serving=150, cup=240
+
+Meringue | shortcake
   - | 19335:94 + 01173:6 | 1 piece=14
+
+Pavlova | shortcake
+  - | 19335:36 + 01124:18 + 01053:32 + 09316:34 | 1 slice=120
 
 Mochi | dango
   - | 20054:34 + 19335:30 + 14411:36 | 2 piece=35
@@ -412,6 +424,9 @@ Strawberry ice cream | ice-cream | | milk, egg?
 
 Light ice cream | ice-cream | low-fat ice cream | milk, egg?
   - | 19088 | 2 scoop=66, cup=132
+
+Premium ice cream | ice-cream | ben and jerry's, haagen-dazs | milk, egg, soy?, gluten?, tree_nuts?, peanut?
+  - | 19089 | 2 scoop=70, cup=214, tub=420
 
 Frozen yogurt | ice-cream | froyo | milk, egg?
   - | 42187 | 0.5 cup=174
@@ -466,7 +481,7 @@ Tapioca pudding | custard | | milk
   - | 19218 | 1 pot=110, cup=250
 
 Bread pudding | custard | bread and butter pudding | milk
-  - | 18069:24 + 19168:60 + 09298:7 + 01001:5 + 19335:4 | 1 serving=170
+  - | 18069:24 + 19168:60 + 09298:7 + 01001:5 + 19335:4 | 1 serving=170, cup=240
 
 Jelly dessert | custard | jello, jell-o, gelatin dessert
   - | 19173 | 0.5 cup=270

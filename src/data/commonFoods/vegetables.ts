@@ -1,16 +1,16 @@
 // The notation is described in ./index.ts.
 export const VEGETABLES = `
 Potato * | potato | white potato, russet potato, yukon gold potato, baking potato
-  boiled | 11365 | 1 medium=167, potato=136, cup=156, small=125, large=300
-  raw | 11352 | 1 medium=213, cup=150, potato=369, large=369, small=170
+  boiled | 11365 | 1 medium=167, cup=156, small=125, large=300
+  raw | 11352 | 1 medium=213, cup=150, large=369, small=170
   canned | 11376 | 1 cup=180, potato=35
 
 Baked potato * | potato | jacket potato
-  - | 11674 | 1 medium=173, potato=299, large=299, small=138
+  - | 11674 | 1 medium=173, large=299, small=138
 
 Red potato | potato
-  cooked | 11358 | 1 medium=173, cup=150, potato=299, large=299, small=138
-  raw | 11355 | 1 medium=213, cup=150, potato=369, large=369, small=170
+  cooked | 11358 | 1 medium=173, cup=150, large=299, small=138
+  raw | 11355 | 1 medium=213, cup=150, large=369, small=170
 
 New potatoes | potato | baby potatoes, fingerling potatoes, salad potatoes
   cooked | ~11358 | 3 medium=55, small=35, cup=150
@@ -22,14 +22,14 @@ Mashed potato * | potato | mash | milk
 Roast potatoes | potato | roasted potatoes, home fries, fried potatoes, sauteed potatoes, breakfast potatoes
   - | 11674:94 + 04582:6 + 02047:0.5 | 1 cup=155, piece=50
 
-French fries * | french-fries | fries, chips (fries), chip shop chips
-  - | 21138 | 1 medium=117, small=71, large=154
+French fries * | french-fries | fries, chips (fries), chip shop chips, hot chips, fry
+  - | 21138 | 1 medium=117, small=71, large=154, cup=60, bowl=150, plate=200
 
 Oven chips | french-fries | oven fries, frozen french fries
-  - | 11403 | 130 g
+  - | 11403 | 130 g, cup=60, bowl=150, plate=200
 
 Potato wedges | french-fries | wedges, steak fries
-  - | 11412 | 130 g, strip=13.3
+  - | 11412 | 130 g, strip=13.3, cup=60, bowl=150, plate=200
 
 Hash browns | potato | hash brown potatoes
   cooked | 21026 | 1 patty=55, cup=156
@@ -63,7 +63,7 @@ Sweet potato * | roasted-sweet-potato | kumara
   canned | 11512 | 1 medium=130, large=180, small=60, cup=200
 
 Sweet potato fries | french-fries | sweet potato wedges
-  - | 31023 | 100 g, frie=4.2
+  - | 31023 | 100 g, cup=60, bowl=150, plate=200
 
 Yam | roasted-sweet-potato
   cooked | 11602 | 1 cup=136, medium=200
@@ -85,7 +85,7 @@ Carrot * | carrot
   canned | 11128 | 0.5 cup=146, can=284, slice=2.8
   frozen | 11130 | 0.5 cup=128, package=284
 
-Baby carrots | carrot
+Baby carrots | carrot | carrot sticks, carrot batons
   - | 11960 | 8 medium=10, cup=135, large=15
 
 Parsnip | carrot
@@ -136,8 +136,8 @@ Broccoli * | broccoli | calabrese
   frozen | 11092 | 1 cup=156, head=450, package=284
 
 Tenderstem broccoli | broccoli | broccolini, purple sprouting broccoli
-  cooked | ~11091 | 1 cup=156, stalk=180, medium=180, large=280, small=140, spear=37
-  raw | ~11090 | 1 cup=91, bunch=608, spear=31, stalk=151
+  cooked | ~11091 | 1 cup=156, spear=15
+  raw | ~11090 | 1 cup=91, bunch=200, spear=15
 
 Broccoli rabe | broccoli | rapini, broccoli raab
   cooked | 11097 | 85 g, bunch=437
@@ -359,7 +359,7 @@ Sweet onion | onion | vidalia onion
   - | 11294 | 0.25 onion=331, cup=160
 
 Caramelised onions | onion | caramelized onions, sauteed onions
-  - | ~11286 | 2 tbsp=15, cup=87
+  - | ~11286 | 2 tbsp=15, cup=210
 
 Spring onion | onion | scallion, green onion, salad onion
   - | 11291 | 1 medium=15, bunch=100, stalk=15, cup=100, tbsp=6, large=25, small=5
@@ -389,7 +389,7 @@ Green pepper | bell-pepper | bell pepper, green bell pepper, peppers, sweet gree
   cooked | 11334 | 0.5 cup=135, tbsp=11.6
 
 Yellow pepper | bell-pepper | yellow bell pepper
-  - | 11951 | 1 medium=119, cup=149, pepper=186, large=186, strip=5.2
+  - | 11951 | 1 medium=119, cup=149, large=186, strip=5.2
 
 Roasted red peppers | bell-pepper | jarred peppers
   - | 11916 | 0.25 cup=140
@@ -421,10 +421,10 @@ Dried chilli | hot-pepper | dried red chilli, dried chilli pepper
   - | 11962 | 1 pepper=0.5, cup=37
 
 Chipotle in adobo | hot-pepper | chipotle, chipotle pepper, chipotle chilli, chipotle paste
-  - | ~11632 | 1 tbsp=15, cup=136
+  - | ~11632 | 1 tbsp=15, cup=240, pepper=15
 
 Cucumber * | cucumber | english cucumber
-  - | 11205 | 1 cup=104, medium=201, large=300, small=158, slice=7, cucumber=301
+  - | 11205 | 1 cup=104, medium=201, large=300, small=158, slice=7
 
 Courgette | cucumber | marrow, zucchini squash, zucchini noodles
   cooked | 11478 | 1 cup=180

@@ -21,7 +21,7 @@ export const allergenTagSchema = z.object({ id: allergenIdSchema, level: allerge
 export type AllergenTag = z.infer<typeof allergenTagSchema>;
 
 export const MAX_ALLERGY_LENGTH = 40;
-export const MAX_ALLERGY_COUNT = 50;
+const MAX_ALLERGY_COUNT = 50;
 
 /** A person's allergies: each an AllergenId or free text such as "kiwi". */
 export const allergiesSchema = z

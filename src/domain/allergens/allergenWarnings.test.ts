@@ -93,3 +93,12 @@ describe('isWarningAcknowledged', () => {
     expect(isWarningAcknowledged({ ...shown, ...change }, [shown])).toBe(false);
   });
 });
+
+test('warns of a milk product for a free-text allergy that names milk', () => {
+  const warnings = findAllergenWarnings(
+    [buildItem({ name: 'Brie' })],
+    [{ allergies: ['raw milk'] }],
+  );
+
+  expect(warnings).toMatchObject([{ allergy: 'raw milk', level: 'may_contain' }]);
+});

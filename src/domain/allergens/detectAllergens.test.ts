@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { buildEntry, buildItem, TOMORROW } from '../../../dev/sampleData/builders';
+import { getFood } from '../catalog/catalog';
+import { buildDefaultItem } from '../catalog/catalogItem';
 import { replaceEntryItems } from '../diary/buildFoodEntry';
 
 import { allergenTagSchema } from './allergen';
@@ -53,6 +55,17 @@ test.each([
   ['Triple zero yogurt', 'milk'],
   ['WHOLEMILK POWDER', 'milk'],
   ['wheatstarch', 'gluten'],
+  ['goatsmilk', 'milk'],
+  ['CONTAINSPEANUTS', 'peanut'],
+  ['skimmed rnilk', 'milk'],
+  ['al- monds', 'tree_nuts'],
+  ['Hartweizengrieß', 'gluten'],
+  ['Haselnusskerne', 'tree_nuts'],
+  ['mąka pszenna', 'gluten'],
+  ['小麦粉', 'gluten'],
+  ["McDONALD'S, Chicken McNUGGETS", 'gluten'],
+  ['Candies, NESTLE, BUTTERFINGER Bar', 'peanut'],
+  ['bread with dip (oil, vinegar, salt, herbs), olives', 'gluten'],
 ])('%j contains %s', (text, allergenId) => {
   expect(getLevel(text, allergenId)).toBe('contains');
 });
@@ -71,6 +84,8 @@ test.each([
   ['not nut-free', 'tree_nuts'],
   ['Brownie (large, warm, homemade)', 'tree_nuts'],
   ['emulsifier: lecithins', 'soy'],
+  ["WENDY'S, Double Stack", 'gluten'],
+  ['Infant formula, powder', 'milk'],
 ])('%j may contain %s', (text, allergenId) => {
   expect(getLevel(text, allergenId)).toBe('may_contain');
 });
@@ -92,6 +107,13 @@ test.each([
   'corn tortillas',
   'ginger ale',
   'caramel colour',
+  'caramel E150d',
+  'sushi rice',
+  'Buchweizenmehl',
+  'Kokosmilch',
+  'Milchsäure',
+  'Beef, ground, 30% fat, crumbles, cooked',
+  'Fischer’s honey',
   'lecithin (sunflower)',
   'constructor',
 ])('look-alike %j has no allergen', text => {
@@ -111,9 +133,14 @@ test.each([
   ['made in a nut-free facility', 'tree_nuts'],
   ['May contain milk, soy and nuts', 'peanut'],
   ['pastry (56%) [wheat flour, oil, water], leek, potato, salt', 'egg'],
+  ['cheese, crackers (rice, corn flour, oil, salt)', 'gluten'],
   ['Ice cream: milk, sugar, cream, guar gum, vanilla', 'egg'],
 ])('%j has no %s', (text, allergenId) => {
   expect(getLevel(text, allergenId)).toBeUndefined();
+});
+
+test('gives no warning for coconut that SR28 lists under nuts', () => {
+  expect(detectItemAllergens([buildDefaultItem(getFood('12117'))])).toEqual([]);
 });
 
 test('keeps the higher of a declared and a detected level', () => {

@@ -1,3 +1,4 @@
+import { FOREIGN_TERMS } from '../../data/allergens/foreignTerms';
 import { GLUTEN_TERMS } from '../../data/allergens/grainTerms';
 import { EGG_TERMS, MILK_TERMS } from '../../data/allergens/milkAndEggTerms';
 import {
@@ -13,17 +14,20 @@ import { createTermMatcher } from '../terms/termMatcher';
 
 import type { AllergenId, AllergenTag } from './allergen';
 
-const matchAllergenTerms = createTermMatcher<AllergenId>({
-  milk: MILK_TERMS,
-  peanut: PEANUT_TERMS,
-  tree_nuts: TREE_NUT_TERMS,
-  gluten: GLUTEN_TERMS,
-  soy: SOY_TERMS,
-  egg: EGG_TERMS,
-  fish: FISH_TERMS,
-  shellfish: SHELLFISH_TERMS,
-  sesame: SESAME_TERMS,
-});
+const matchAllergenTerms = createTermMatcher<AllergenId>(
+  {
+    milk: MILK_TERMS,
+    peanut: PEANUT_TERMS,
+    tree_nuts: TREE_NUT_TERMS,
+    gluten: GLUTEN_TERMS,
+    soy: SOY_TERMS,
+    egg: EGG_TERMS,
+    fish: FISH_TERMS,
+    shellfish: SHELLFISH_TERMS,
+    sesame: SESAME_TERMS,
+  },
+  FOREIGN_TERMS,
+);
 
 /** Returns the allergens that a food name or an ingredient list indicates, one tag for each. */
 export function detectAllergens(text: string): AllergenTag[] {

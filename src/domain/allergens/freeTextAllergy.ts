@@ -18,10 +18,12 @@ const ALLERGEN_GROUP_IDS: readonly AllergenId[] = [
   'soy',
   'sesame',
 ];
+/** Milk and gluten are groups only for an allergy that names them: "raw milk", but not "cheese". */
+const GROUP_NAME_PATTERN = /\b(?:milk|dairy|lactose|wheat|gluten)\b/;
 
 const detectorsByAllergy = new Map<string, AllergyDetector>();
 
-function toStemPhrase(text: string): string {
+function convertToStemPhrase(text: string): string {
   return tokenizeText(text)
     .filter(token => !isSeparator(token))
     .join(' ');
@@ -31,19 +33,20 @@ const getOtherAllergensByName = createLazyGetter(
   () =>
     new Map(
       OTHER_ALLERGENS.flatMap(allergen =>
-        allergen.names.map(name => [toStemPhrase(name), allergen] as const),
+        allergen.names.map(name => [convertToStemPhrase(name), allergen] as const),
       ),
     ),
 );
 
 function createAllergyDetector(allergy: string): AllergyDetector {
-  const phrase = toStemPhrase(allergy);
+  const phrase = convertToStemPhrase(allergy);
   const knownTerms = getOtherAllergensByName().get(phrase);
   const ingredients = knownTerms ? [...knownTerms.names, knownTerms.ingredients].join() : phrase;
   const matchTerms = createTermMatcher({ allergy: { ...knownTerms, ingredients } });
   const groupIds = detectAllergens(allergy)
-    .filter(({ id, level }) => level === 'contains' && ALLERGEN_GROUP_IDS.includes(id))
-    .map(tag => tag.id);
+    .filter(tag => tag.level === 'contains')
+    .map(tag => tag.id)
+    .filter(id => ALLERGEN_GROUP_IDS.includes(id) || GROUP_NAME_PATTERN.test(phrase));
 
   return (text, tags) =>
     matchTerms(text)[0]?.level ??

@@ -1,34 +1,23 @@
+import { ALLERGY_NAMES, GROUP_ALLERGY_NAMES } from '../../data/allergens/allergyNames';
 import { removeDuplicates } from '../common/arrays';
 import { createLazyGetter } from '../common/lazy';
 import { sumBy } from '../common/math';
 import { buildPhraseIndex, findPhrases, removeNestedMatches } from '../terms/phraseIndex';
 import { isSeparator, tokenizeText } from '../terms/tokenize';
 
-import { ALLERGEN_IDS, isAllergenId, type AllergenId } from './allergen';
-
-/** The names that people give each allergy, in the syntax of TermSet. */
-const ALLERGY_NAMES: Record<AllergenId, string> = {
-  milk: 'milk, dairy, diary, lactose, casein, whey, cow milk, milk|dairy product|protein',
-  peanut: 'peanut, penut, pea|ground nut, groundnut, peanut butter',
-  tree_nuts: 'tree nut, treenut',
-  gluten: 'gluten, glutten, wheat, coeliac, celiac, coeliac|celiac disease',
-  soy: 'soy, soya, soja, soybean, soy|soya bean',
-  egg: 'egg, egg white|yolk, hen|chicken egg',
-  fish: 'fish, finfish',
-  shellfish: 'shellfish, shelfish, shell fish, crustacean, mollusc, mollusk',
-  sesame: 'sesame, seasame, sesame seed|oil, tahini',
-};
+import { ALLERGEN_IDS, isAllergenId, MAX_ALLERGY_LENGTH, type AllergenId } from './allergen';
+import { correctAllergySpelling, splitAllergyList } from './allergySpelling';
 
 const LIST_SEPARATOR_PATTERN = /[,;/&+.()•\n\r，、]|\b(?:and|or)\b/;
 const FILLER_PATTERN =
-  /\b(?:i am|i['’]?m|allerg(?:y|ies|ic)|intoleran(?:t|ce)|sensitiv(?:e|ity)|severe|mild|to|no|none|free)\b|["“”!?:*]/g;
+  /\b(?:i am|i['’]?m|allerg(?:y|ies|ic)|intoleran(?:t|ce)|sensitiv(?:e|ity)|severe|mild|all|any|products?|to|no|none|free)\b|["“”!?:*]/g;
 const EDGE_DASH_PATTERN = /^[ -]+|[ -]+$/g;
 
 const getAllergyNameIndex = createLazyGetter(() =>
   buildPhraseIndex<AllergenId[]>([
     ...ALLERGEN_IDS.map(id => ({ phrases: ALLERGY_NAMES[id], value: [id] })),
-    { phrases: 'nut, all nuts', value: ['peanut', 'tree_nuts'] },
-    { phrases: 'seafood, sea food', value: ['fish', 'shellfish'] },
+    { phrases: GROUP_ALLERGY_NAMES.nuts, value: ['peanut', 'tree_nuts'] },
+    { phrases: GROUP_ALLERGY_NAMES.seafood, value: ['fish', 'shellfish'] },
   ]),
 );
 
@@ -44,6 +33,20 @@ export function normalizeAllergy(allergy: string): string[] {
   return hasOnlyNames ? matches.flatMap(match => match.value) : [allergy];
 }
 
+/** A free-text allergy is kept beside its correction, because it may be a rare word and no typo. */
+function normalizeTypedAllergy(allergy: string): string[] {
+  const allergies = normalizeAllergy(allergy);
+  if (allergies.every(isAllergenId) || allergy.length > MAX_ALLERGY_LENGTH) {
+    return allergies;
+  }
+  const correctedText = correctAllergySpelling(allergy);
+  const corrections = normalizeAllergy(correctedText)
+    .flatMap(splitAllergyList)
+    .flatMap(normalizeAllergy);
+  const isReplaced = correctedText === allergy || corrections.every(isAllergenId);
+  return isReplaced ? corrections : [allergy, ...corrections];
+}
+
 /** Parses a typed list: "Dairy, kiwis" gives ['milk', 'kiwis']. It does not limit the lengths. */
 export function parseAllergies(text: string): string[] {
   const allergies = text
@@ -53,5 +56,5 @@ export function parseAllergies(text: string): string[] {
       part.replace(FILLER_PATTERN, ' ').replace(/\s+/g, ' ').replace(EDGE_DASH_PATTERN, ''),
     )
     .filter(allergy => !tokenizeText(allergy).every(isSeparator));
-  return removeDuplicates(allergies.flatMap(normalizeAllergy));
+  return removeDuplicates(allergies.flatMap(normalizeTypedAllergy));
 }

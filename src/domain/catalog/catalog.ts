@@ -1,4 +1,5 @@
 import { allergenIdSchema, type AllergenTag } from '../allergens/allergen';
+import { removeDuplicates } from '../common/arrays';
 import { illustrationSchema } from '../common/illustration';
 import { createLazyGetter } from '../common/lazy';
 import { sumBy } from '../common/math';
@@ -13,6 +14,7 @@ import { splitWords } from './terms';
 type SourceValues = Pick<Food, 'description' | 'per100g' | 'refusePercent' | 'ingredientsText'>;
 
 const ROW_ID_PATTERN = /^\d{5}$/;
+const COMPONENT_ID_PATTERN = /\d{5}(?=:)/g;
 
 const foodByVariant = new Map<CommonVariant, Food>();
 
@@ -74,13 +76,23 @@ function parseAllergen(text: string): AllergenTag {
   };
 }
 
+/** A mixture may contain the allergens that the table declares for its components. */
+function listAllergens(entry: CommonEntry, { source }: CommonVariant): AllergenTag[] {
+  const tags = entry.allergens.map(parseAllergen);
+  const inheritedIds = (source.match(COMPONENT_ID_PATTERN) ?? [])
+    .flatMap(rowId => getVariantsById().get(rowId)?.entry.allergens ?? [])
+    .map(text => parseAllergen(text).id)
+    .filter(id => !tags.some(tag => tag.id === id));
+  return tags.concat(removeDuplicates(inheritedIds).map(id => ({ id, level: 'may_contain' })));
+}
+
 /** Builds the food on first use; later calls return the same object. */
 export function getCommonFood(entry: CommonEntry, variant: CommonVariant): Food {
   const food = foodByVariant.get(variant) ?? {
     id: getVariantId(entry, variant),
     name: formatName(entry, variant),
     illustration: illustrationSchema.parse(entry.illustration),
-    allergens: entry.allergens.map(parseAllergen),
+    allergens: listAllergens(entry, variant),
     isCommon: true,
     ...resolveSource(variant.source),
     ...parsePortions(variant.portions),

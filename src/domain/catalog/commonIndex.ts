@@ -35,3 +35,8 @@ export const getAliasesByTerm = createLazyGetter((): ReadonlyMap<string, readonl
 export function findAliases(term: string): readonly Alias[] {
   return getAliasesByTerm().get(term) ?? [];
 }
+
+/** Returns whether `term` alone is the name or a synonym of a common food. */
+export function isFoodTerm(term: string): boolean {
+  return findAliases(term).some(alias => alias.terms.length === 1);
+}

@@ -1,7 +1,8 @@
+import { DIET_TERMS } from '../../data/foodWords';
 import { sumBy } from '../common/math';
 
 import { getCommonFood } from './catalog';
-import { findAliases, type Alias } from './commonIndex';
+import { findAliases, isFoodTerm, type Alias } from './commonIndex';
 import type { FoodContext, ScoredFood } from './food';
 import { containsAlias, parseMatchQuery, type QueryTerm, type TermRole } from './matchQuery';
 import { listLabelTerms, selectVariant } from './preparation';
@@ -10,9 +11,11 @@ import { convertWordToTerms, MAX_QUERY_LENGTH, splitWords } from './terms';
 interface Candidate extends ScoredFood {
   /** The number of tie-breakers that the candidate satisfies. */
   tieScore: number;
+  isDish: boolean;
 }
 
 export const MIN_MATCH_SCORE = 0.55;
+export const MIN_STRONG_SCORE = 0.8;
 
 const MAX_INEXACT_SCORE = 0.98;
 /** A food scores the weighted share of the query's terms that it accounts for. */
@@ -66,7 +69,12 @@ function scoreAlias(
   return {
     food,
     score: lacksDriedVariant ? score * MISSING_DRIED_VARIANT_FACTOR : score,
+    omittedTerms: query
+      .filter(({ term, role }) => role === 'content' && !coveredTerms.includes(term))
+      .map(({ term }) => term)
+      .filter(term => isFoodTerm(term) || DIET_TERMS.has(term)),
     tieScore: tieBreakers.filter(Boolean).length,
+    isDish: alias.entry.isDish,
   };
 }
 
@@ -86,7 +94,16 @@ export function matchCommonFood(name: string, context: FoodContext): ScoredFood 
     isExact || !head ? exactAliases : aliases.filter(alias => containsAlias(query, alias));
   const [best] = candidates
     .map(alias => scoreAlias(alias, splitWords(text), query, context))
+    // An ingredient is rarely a finished dish: "massaman curry" is not a chicken curry.
+    .filter(({ isDish, score }) => context === 'meal' || !isDish || score >= MIN_STRONG_SCORE)
     .sort((first, second) => second.score - first.score || second.tieScore - first.tieScore);
   const score = isExact ? 1 : (best?.score ?? 0);
-  return best && score >= MIN_MATCH_SCORE ? { food: best.food, score } : undefined;
+  return best && score >= MIN_MATCH_SCORE
+    ? { food: best.food, score, omittedTerms: best.omittedTerms }
+    : undefined;
+}
+
+/** Returns whether `text` is exactly the name or a synonym of a common food. */
+export function isCommonName(text: string): boolean {
+  return matchCommonFood(text, 'meal')?.score === 1;
 }

@@ -46,6 +46,23 @@ test('gives every measure a positive weight', () => {
   expect(foods.filter(food => !food.measures.every(({ grams }) => grams > 0))).toEqual([]);
 });
 
+test('orders the sizes of every food by weight', () => {
+  const outliers = foods.filter(({ measures }) =>
+    ['small', 'medium', 'large']
+      .flatMap(size => measures.find(({ label }) => label === size)?.grams ?? [])
+      .some((grams, index, weights) => grams >= weights[index + 1]),
+  );
+
+  expect(outliers.map(food => food.name)).toEqual([]);
+});
+
+test('gives a mixture the declared allergens of its components', () => {
+  expect(matchFood('fish and chips', 'meal')?.food.allergens).toContainEqual({
+    id: 'milk',
+    level: 'may_contain',
+  });
+});
+
 test('keeps every density between that of popcorn and that of syrup', () => {
   const outliers = foods.filter(({ gramsPerMl = 1 }) => gramsPerMl < 0.03 || gramsPerMl > 1.55);
 

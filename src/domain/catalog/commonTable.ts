@@ -1,4 +1,5 @@
 import { COMMON_FOOD_TABLES } from '../../data/commonFoods';
+import { DISHES } from '../../data/commonFoods/dishes';
 import { createLazyGetter } from '../common/lazy';
 
 export interface CommonVariant {
@@ -12,6 +13,7 @@ export interface CommonVariant {
 export interface CommonEntry {
   name: string;
   isStaple: boolean;
+  isDish: boolean;
   illustration: string;
   synonyms: string[];
   allergens: string[];
@@ -34,13 +36,14 @@ function parseVariant(line: string): CommonVariant {
   return { label: label === EMPTY_LABEL ? '' : label, source, portions };
 }
 
-function parseEntry(text: string): CommonEntry {
+function parseEntry(text: string, isDish: boolean): CommonEntry {
   const [heading = '', firstVariant = '', ...otherVariants] = text.split('\n');
   const [title = '', illustration = '', synonyms = '', allergens = ''] = heading.split(' |');
   const isStaple = title.endsWith(STAPLE_SUFFIX);
   return {
     name: isStaple ? title.slice(0, -STAPLE_SUFFIX.length) : title,
     isStaple,
+    isDish,
     illustration: illustration.trim(),
     synonyms: splitList(synonyms),
     allergens: splitList(allergens),
@@ -49,5 +52,10 @@ function parseEntry(text: string): CommonEntry {
 }
 
 export const listCommonEntries = createLazyGetter(() =>
-  COMMON_FOOD_TABLES.flatMap(table => table.trim().split('\n\n').map(parseEntry)),
+  COMMON_FOOD_TABLES.flatMap(table =>
+    table
+      .trim()
+      .split('\n\n')
+      .map(text => parseEntry(text, table === DISHES)),
+  ),
 );

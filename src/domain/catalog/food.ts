@@ -32,4 +32,6 @@ export interface ScoredFood {
   food: Food;
   /** From 0 to 1; exactly 1 only for the name or a synonym of a common food. */
   score: number;
+  /** The terms of the query that name another food: "salmon" when "salmon bagel" matches a bagel. */
+  omittedTerms: string[];
 }

@@ -66,6 +66,10 @@ test('scores under 1 when only a stop word separates the name from a synonym', (
   expect(matchFood('chicken and salad', 'meal')?.score).toBeLessThan(1);
 });
 
+test('returns no dish as a weak match for a recipe ingredient', () => {
+  expect(matchFood('massaman curry', 'recipe')).toBeUndefined();
+});
+
 test('falls back to an SR28 row in the state of the context', () => {
   expect(matchFood('elk', 'meal')?.food.name).toBe('Game meat, elk, cooked, roasted');
 });

@@ -1,4 +1,4 @@
-import { matchCommonFood, MIN_MATCH_SCORE } from './commonMatcher';
+import { matchCommonFood, MIN_MATCH_SCORE, MIN_STRONG_SCORE } from './commonMatcher';
 import type { FoodContext, ScoredFood } from './food';
 import { matchSr28Food } from './sr28Matcher';
 
@@ -6,8 +6,6 @@ export interface FoodMatch extends ScoredFood {
   /** False when the food leaves a part of the name unexplained, as "Pasta" for "lentil pasta". */
   isStrong: boolean;
 }
-
-const MIN_STRONG_SCORE = 0.8;
 
 /**
  * Returns the food that `name` refers to, or undefined when no food is close. `name` can include

@@ -42,6 +42,8 @@ test.each([
   ['a variant label', 'raw chicken', 'Chicken breast, raw'],
   ['a synonym of a variant label', 'uncooked rice', 'White rice, dry'],
   ['words that no name has', 'steamed fresh broccoli', 'Broccoli, cooked'],
+  ['a food before its sauce', 'shrimp marinara', 'Prawns, cooked'],
+  ['an omitted food', 'toast without butter', 'Toast'],
 ])('ranks the intended food first for %s: "%s"', (_, query, expected) => {
   expect(searchNames(query)[0]).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { getFoodAtRow } from './catalog';
-import { matchCommonFood } from './commonMatcher';
+import { isCommonName, matchCommonFood } from './commonMatcher';
 import { searchCommonFoods } from './commonSearch';
 import type { Food, FoodContext } from './food';
 import { isOtherState } from './preparation';
@@ -30,14 +30,30 @@ function searchSr28Foods(
     .map(({ rowIndex }) => getFoodAtRow(rowIndex));
 }
 
+/**
+ * Returns the foods that parts of `query` name, ignoring other words, as in "steamed fresh
+ * broccoli". The serving with the most energy is first, so "shrimp marinara" is not led by a sauce.
+ */
+function listPartialMatches(query: string, context: FoodContext): Food[] {
+  const match = matchCommonFood(query, context);
+  if (!match) {
+    return [];
+  }
+  const omittedName = match.omittedTerms.join(' ');
+  const otherNames = isCommonName(omittedName) ? [omittedName] : match.omittedTerms;
+  const otherFoods = otherNames.flatMap(name => matchCommonFood(name, context)?.food ?? []);
+  const getServingKcal = (food: Food): number => (food.per100g.kcal * food.defaultGrams) / 100;
+  return [match.food, ...otherFoods].sort(
+    (first, second) => getServingKcal(second) - getServingKcal(first),
+  );
+}
+
 /** Returns at most `limit` foods for a partly typed `query`: common foods, then other SR28 rows. */
 export function searchFoods(query: string, context: FoodContext, limit = DEFAULT_LIMIT): Food[] {
   const expansions = listQueryWords(query).flatMap(expandWord);
   const foods = searchCommonFoods(expansions, context, limit);
   if (foods.length === 0) {
-    // The matcher ignores words that no alias has, as in "steamed fresh broccoli".
-    const match = matchCommonFood(query, context);
-    foods.push(...(match ? [match.food] : []));
+    foods.push(...listPartialMatches(query, context));
   }
   if (foods.length < limit) {
     foods.push(...searchSr28Foods(expansions, context, limit));

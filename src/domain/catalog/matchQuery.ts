@@ -22,6 +22,9 @@ export interface QueryTerm {
 
 const PREPOSITION_PATTERN = /\s(?:with|in|on|over|from)\s/i;
 const PURPOSE_PATTERN = /\sfor\s[^,;()]*/gi;
+/** Matches " without butter", but not a variety such as " no added salt". */
+const OMISSION_PATTERN =
+  /\s(?:with )?(?:no|without)\s(?!added|bake|fat|salt|sodium|sugar)[^,;()]*/gi;
 const CANNING_LIQUID_PATTERN = /\sin (?:its |their )?(?:own |100% )?(?:juice|water|brine)s?\b/gi;
 const CLAUSE_SEPARATOR_PATTERN = /[,;()]/;
 const NUMBER_PATTERN = /^\d/;
@@ -75,6 +78,7 @@ export function parseMatchQuery(name: string): QueryTerm[] {
     .slice(0, MAX_QUERY_LENGTH)
     .replace(/\b(bone|skin) (in|on)\b/gi, '$1-$2')
     .replace(PURPOSE_PATTERN, '')
+    .replace(OMISSION_PATTERN, '')
     .replace(CANNING_LIQUID_PATTERN, ' canned')
     .split(CLAUSE_SEPARATOR_PATTERN)
     .map(parseClause);

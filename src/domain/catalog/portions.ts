@@ -9,6 +9,8 @@ const FALLBACK_SERVING_GRAMS = 100;
 /** A heavier first entry, such as a whole roast, is a measure but not a serving. */
 const MAX_SERVING_GRAMS = 650;
 const GRAM_LABEL = 'g';
+const DRINK_LABELS = ['glass', 'mug', 'bottle'];
+const DRINK_GRAMS_PER_ML = 1;
 const ENTRY_PATTERN = /^(?:([\d.]+) )?([a-z][a-z -]*)(?:=([\d.]+))?$/;
 
 const FL_OZ_BY_LABEL: ReadonlyMap<string, number> = new Map([
@@ -36,7 +38,9 @@ function calculateGramsPerMl(measures: readonly Measure[]): number | undefined {
       return measure.grams / (volumeFlOz * ML_PER_FL_OZ);
     }
   }
-  return undefined;
+  return measures.some(({ label }) => DRINK_LABELS.includes(label))
+    ? DRINK_GRAMS_PER_ML
+    : undefined;
 }
 
 /**

@@ -73,7 +73,8 @@ function decodeRow(rowIndex: number): Food {
   const description = getSr28Description(rowIndex);
   return {
     id: getSr28Id(rowIndex),
-    name: description,
+    // SR28's category would give coconut a tree nut warning.
+    name: description.replace(/^Nuts, coconut/, 'Coconut'),
     description,
     per100g: parseNutrients(amounts),
     refusePercent: Number(refusePercent),

@@ -48,5 +48,5 @@ export function matchSr28Food(name: string, context: FoodContext): ScoredFood | 
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(rowIndex => ({ rowIndex, score: scoreRow(getSr28Name(rowIndex), terms, context) }))
     .sort((first, second) => second.score - first.score);
-  return best && { food: getFoodAtRow(best.rowIndex), score: best.score };
+  return best && { food: getFoodAtRow(best.rowIndex), score: best.score, omittedTerms: [] };
 }

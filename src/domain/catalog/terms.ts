@@ -7,6 +7,9 @@ export const MAX_QUERY_LENGTH = 160;
 
 const WORD_PATTERN = /[a-z]+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 const DIACRITIC_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f]|['’]/g;
+/** The plurals whose final "e" belongs to the singular; `pluralize` gives "cooky" and "quich". */
+const SILENT_E_PLURAL_PATTERN =
+  /(?:(?:blond|brown|cook|hoag|smooth|toast|vegg)i|(?:brio|qui)ch|mouss)es$/i;
 const MIN_PLURAL_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
@@ -17,13 +20,17 @@ export function splitWords(text: string): string[] {
   return plainText.replace(DIACRITIC_OR_APOSTROPHE_PATTERN, '').match(WORD_PATTERN) ?? [];
 }
 
+export function singularizeWord(word: string): string {
+  return SILENT_E_PLURAL_PATTERN.test(word) ? word.slice(0, -1) : pluralize.singular(word);
+}
+
 /** Returns the index terms of a lower-case `word`: singular and in US usage; none for a stop word. */
 export function convertWordToTerms(word: string): string[] {
   if (STOP_WORDS.has(word)) {
     return [];
   }
   const mayBePlural = word.length >= MIN_PLURAL_LENGTH && word.endsWith('s');
-  const singular = mayBePlural ? pluralize.singular(word) : word;
+  const singular = mayBePlural ? singularizeWord(word) : word;
   const equivalent = WORD_EQUIVALENTS.get(word) ?? WORD_EQUIVALENTS.get(singular);
   return equivalent === undefined ? [singular] : equivalent.split(' ');
 }

@@ -7,6 +7,8 @@ test.each([
   ['Bacon', ['meat', 'pork']],
   ['Turkey bacon', ['meat']],
   ['Chicken stock', ['meat']],
+  ['Gravy', ['meat']],
+  ['Marshmallows', ['meat', 'added_sugar']],
   ['Tuna steak', ['fish']],
   ['Crab meat', ['shellfish']],
   ['Goat’s cheese', ['dairy']],
@@ -25,6 +27,8 @@ test.each([
 test.each([
   'Black bean burger',
   'Vegan sausage',
+  'Onion gravy',
+  'MORNINGSTAR FARMS Sausage Style Patty',
   'Kidney beans',
   'Honeydew melon',
   'Brown rice',

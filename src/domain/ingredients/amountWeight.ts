@@ -1,9 +1,7 @@
-import pluralize from 'pluralize';
-
 import type { Food } from '../catalog/food';
-import { splitWords } from '../catalog/terms';
 import type { Measure, Portion } from '../food/foodItem';
 
+import { findCountMeasure, findMeasure, getHeadNoun } from './foodMeasures';
 import type { NameParts, Size } from './nameParts';
 import { getTypicalAmount, SIZE_FACTORS } from './typicalAmounts';
 import { convertToBaseUnit, findUnit, type Amount } from './units';
@@ -28,8 +26,9 @@ const PORTION_LABEL_BY_UNIT: Record<string, string> = {
   tablespoon: 'tbsp',
   teaspoon: 'tsp',
 };
-/** Units that denote a whole item rather than a part, a container or a volume of it. */
-const WHOLE_ITEM_UNITS = ['head', 'bulb', 'ear', 'piece', 'bar'];
+const COUNTABLE_LABELS = ['slice', 'stick', 'spear', 'rib', 'sheet'];
+/** These hold one serving of a food whose density is unknown. */
+const TABLEWARE_UNITS = ['bowl', 'plate'];
 
 function weighVolume(amount: Amount, ml: number, food: Food): Weight {
   const label = PORTION_LABEL_BY_UNIT[amount.unit ?? ''];
@@ -43,33 +42,9 @@ function weighVolume(amount: Amount, ml: number, food: Food): Weight {
   };
 }
 
-function findMeasure(food: Food, label: string | undefined): Measure | undefined {
-  return (
-    food.measures.find(measure => measure.label === label) ??
-    food.measures.find(measure => measure.label.split(' ').some(word => word === label))
-  );
-}
-
-function isWholeItem({ label }: Measure): boolean {
-  return splitWords(label).every(word => {
-    const unit = findUnit(word);
-    return unit === undefined || WHOLE_ITEM_UNITS.includes(unit);
-  });
-}
-
-function findItemMeasure(food: Food, size: Size | undefined): Measure | undefined {
-  const [defaultMeasure] = food.measures;
-  return (
-    food.measures.find(measure => measure.label === size) ??
-    (defaultMeasure && isWholeItem(defaultMeasure) ? defaultMeasure : undefined) ??
-    findMeasure(food, 'medium') ??
-    food.measures.find(isWholeItem)
-  );
-}
-
 /** Returns the unit that ends a name such as "garlic cloves" or "celery stalks". */
 function findTrailingUnit(foodText: string): string | undefined {
-  const unit = findUnit(pluralize.singular(splitWords(foodText).at(-1) ?? ''));
+  const unit = findUnit(getHeadNoun(foodText));
   return unit && getTypicalAmount(unit) ? unit : undefined;
 }
 
@@ -87,6 +62,9 @@ function weighMeasure(quantity: number, measure: Measure, size: Size | undefined
 }
 
 function estimateUnitGrams(unit: string, food: Food, name: NameParts): number | undefined {
+  if (TABLEWARE_UNITS.includes(unit) && food.gramsPerMl === undefined) {
+    return food.defaultGrams;
+  }
   const typicalAmount = getTypicalAmount(unit);
   const grams = typicalAmount && weighAmount(typicalAmount, food, name)?.grams;
   const slicedItem = unit === 'slice' ? findMeasure(food, 'medium') : undefined;
@@ -96,11 +74,7 @@ function estimateUnitGrams(unit: string, food: Food, name: NameParts): number | 
 function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undefined {
   const { quantity } = amount;
   const unit = amount.unit ?? findTrailingUnit(name.foodText);
-  const isItemCount = unit === undefined || WHOLE_ITEM_UNITS.includes(unit);
-  const measure =
-    findMeasure(food, unit) ??
-    (unit === 'stick' ? findMeasure(food, 'stalk') : undefined) ??
-    (isItemCount ? findItemMeasure(food, name.size) : undefined);
+  const measure = findCountMeasure(food, unit, name);
   if (measure) {
     return weighMeasure(quantity, measure, name.size);
   }
@@ -111,15 +85,17 @@ function weighCount(amount: Amount, food: Food, name: NameParts): Weight | undef
       isAssumed: true,
     };
   }
-  // "12 bread" counts slices.
-  const slice = food.defaultPortion?.label === 'slice' ? findMeasure(food, 'slice') : undefined;
-  if (slice && unit !== 'serving') {
-    return weighMeasure(quantity, slice, name.size);
+  // "12 bread" counts slices, and "2 fish fingers" counts sticks.
+  const defaultLabel = COUNTABLE_LABELS.find(label => label === food.defaultPortion?.label);
+  const countedMeasure = findMeasure(food, defaultLabel);
+  if (countedMeasure && unit !== 'serving') {
+    return weighMeasure(quantity, countedMeasure, name.size);
   }
   if (quantity > MAX_ASSUMED_SERVING_COUNT && unit !== 'serving') {
     return undefined;
   }
-  return weighServings(quantity, food);
+  const weight = weighServings(quantity, food);
+  return name.size ? { grams: weight.grams * SIZE_FACTORS[name.size], isAssumed: true } : weight;
 }
 
 /** Weighs "a 5 cm piece of ginger" by its length, and "a 9-inch pie crust" as one item. */
@@ -151,6 +127,10 @@ export function weighAmount(amount: Amount, food: Food, name: NameParts): Weight
   const grams = convertToBaseUnit(amount, 'mass');
   if (grams !== undefined) {
     return { grams, isAssumed: false };
+  }
+  const pint = amount.unit === 'pint' ? findMeasure(food, 'pint') : undefined;
+  if (pint) {
+    return weighMeasure(amount.quantity, pint, undefined);
   }
   const ml = convertToBaseUnit(amount, 'volume');
   if (ml !== undefined) {

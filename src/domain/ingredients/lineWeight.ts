@@ -1,8 +1,11 @@
+import pluralize from 'pluralize';
+
 import type { Food, FoodContext } from '../catalog/food';
 import { sumBy } from '../common/math';
 
 import { weighAmount, weighServings, type Weight } from './amountWeight';
 import { calculateEdibleShare } from './edibleShare';
+import { isWholeItem } from './foodMeasures';
 import { findSize, splitName, type NameParts } from './nameParts';
 import type { Equivalent, ParsedLine } from './parseLine';
 import { hasUnitType, isContainerUnit, type Amount } from './units';
@@ -14,6 +17,9 @@ const DIAMETER_PATTERN = /(\d+)[ -]?in(?:ch)?\b/i;
 const TORTILLA_GRAMS_PER_SQUARED_DIAMETER = 0.75;
 /** In "1 cup peas (about 1 lb)", a mass this far above the volume's is the weight before shelling. */
 const MAX_RESTATEMENT_RATIO = 2;
+const PACKAGE_LABELS = ['bag', 'packet', 'package', 'pack', 'pouch', 'pot', 'container', 'box'];
+/** A plural without a number, as in "eggs on toast", is this many items of at most this weight. */
+const UNSTATED_PLURAL = { count: 2, maxItemGrams: 80 };
 
 function weighSum(amounts: Amount[], food: Food, name: NameParts): Weight | undefined {
   const weights = amounts.flatMap(amount => weighAmount(amount, food, name) ?? []);
@@ -40,6 +46,31 @@ function isPerUnit(
   return getDeviation(statedGrams * count) < getDeviation(statedGrams);
 }
 
+function isPluralOfDefaultItem(food: Food, { foodText }: NameParts): boolean {
+  const [measure] = food.measures;
+  return (
+    measure?.grams === food.defaultGrams &&
+    measure.grams <= UNSTATED_PLURAL.maxItemGrams &&
+    isWholeItem(measure) &&
+    !pluralize.isSingular(foodText) &&
+    // The name of a food such as "Snickers" is not a plural.
+    !food.name.endsWith('s')
+  );
+}
+
+/** In a meal, "a bag of popcorn" is an individual package rather than a recipe's family size. */
+function weighIndividualPackage(amount: Amount, food: Food, name: NameParts): Weight | undefined {
+  const label = [amount.unit, ...PACKAGE_LABELS].find(other =>
+    food.measures.some(measure => measure.label === other),
+  );
+  // A fraction, as in "half a pack of biscuits", implies a package of several servings.
+  const isIndividual =
+    PACKAGE_LABELS.includes(amount.unit ?? '') && (label !== undefined || amount.quantity >= 1);
+  return isIndividual
+    ? weighAmount({ ...amount, unit: label ?? 'serving' }, food, name)
+    : undefined;
+}
+
 function weighWithoutAmount(line: ParsedLine, food: Food, name: NameParts): Weight | undefined {
   if (SEASONING_PATTERN.test(food.description)) {
     return weighAmount(SEASONING_TO_TASTE, food, name);
@@ -47,6 +78,9 @@ function weighWithoutAmount(line: ParsedLine, food: Food, name: NameParts): Weig
   // Only the user knows whether an optional ingredient was used at all.
   if (/\boptional\b/i.test(line.name)) {
     return undefined;
+  }
+  if (isPluralOfDefaultItem(food, name)) {
+    return weighServings(UNSTATED_PLURAL.count, food);
   }
   return name.size ? weighAmount({ quantity: 1 }, food, name) : weighServings(1, food);
 }
@@ -93,7 +127,10 @@ export function weighLine(line: ParsedLine, food: Food, context: FoodContext): W
   }
 
   const edibleShare = calculateEdibleShare(line, name, food, context);
-  const estimate = weighTortillas(line, amount, food) ?? weighSum(amounts, food, name);
+  const estimate =
+    weighTortillas(line, amount, food) ??
+    (context === 'meal' ? weighIndividualPackage(amount, food, name) : undefined) ??
+    weighSum(amounts, food, name);
   const stated = equivalent && weighSum(equivalent.amounts, food, name);
   const statedGrams = stated && selectStatedGrams(amount, equivalent, stated.grams, estimate);
   if (stated && statedGrams !== undefined) {

@@ -3,6 +3,7 @@ import { matchFood, type FoodMatch } from '../catalog/foodMatcher';
 import { removeDuplicates } from '../common/arrays';
 
 import { isDescription, splitName } from './nameParts';
+import { applyRewrites, type Rewrite } from './normalizeLine';
 import type { ParsedLine } from './parseLine';
 import { hasUnitType } from './units';
 
@@ -17,11 +18,18 @@ const VARIETY_PATTERN = /^[a-z-]+(?: [a-z-]+)?$/i;
 const INSTRUCTION_PATTERN = /(?<!flavou?r|sweeten|evaporat|condens|powder|\br)ed$/i;
 const QUALIFICATION_PATTERN =
   / (?:(?:with|in|about) .*|\w+ removed|pods?|tips|tops|flakes|slivers|cutlets?)$/i;
+/** The names of dishes that denote an ingredient in a recipe. */
+const INGREDIENT_REWRITES: readonly Rewrite[] = [
+  [/\bhamburger$/i, 'ground beef'],
+  [/\bhot ?dogs?$/i, 'frankfurter'],
+  [/\blasagn[ae]$/i, 'lasagne sheets'],
+  [/^(?:mild |hot |ground )?curry$/i, 'curry powder'],
+];
 const TIE_SCORE_MARGIN = 0.1;
 const SIMPLIFIED_NAME_SCORE_FACTOR = 0.7;
 
 /** Reads "vegetable or chicken broth" as "vegetable broth" first, and "kale or collard greens" as "kale". */
-function listReadings(foodText: string): string[] {
+function listAlternatives(foodText: string): string[] {
   const [first = '', ...others] = foodText.split(ALTERNATIVE_PATTERN);
   const lastWords = others.at(-1)?.split(' ') ?? [];
   const completed = lastWords
@@ -66,18 +74,20 @@ function normalizeFoodText(foodText: string, { amounts: [amount] }: ParsedLine):
   if (/\bsalt (?:and|&) .*pepper$/i.test(foodText)) {
     return 'salt and pepper';
   }
-  return amount && !amount.unit && /^chickens?$/i.test(foodText) ? 'whole chicken' : foodText;
+  return amount && !amount.unit && /^chickens?$/i.test(foodText)
+    ? 'whole chicken'
+    : applyRewrites(foodText, INGREDIENT_REWRITES);
 }
 
-/** Returns the reading of `foodText` that matches best; the earliest one wins a tie. */
-function selectReading(foodText: string, context: FoodContext): string {
-  const readings = listReadings(foodText);
-  if (readings.length === 1) {
+/** Returns the alternative of `foodText` that matches best; the earliest one wins a tie. */
+function selectAlternative(foodText: string, context: FoodContext): string {
+  const alternatives = listAlternatives(foodText);
+  if (alternatives.length === 1) {
     return foodText;
   }
-  const scores = readings.map(reading => matchFood(reading, context)?.score ?? 0);
+  const scores = alternatives.map(alternative => matchFood(alternative, context)?.score ?? 0);
   const minScore = Math.max(...scores) - TIE_SCORE_MARGIN;
-  return readings[scores.findIndex(score => score >= minScore)] ?? foodText;
+  return alternatives[scores.findIndex(score => score >= minScore)] ?? foodText;
 }
 
 /** Restores the word order of "sugar, brown" and "flour (whole wheat)". */
@@ -91,7 +101,7 @@ function matchSimplifiedName(name: string, context: FoodContext): FoodMatch | un
   const match = matchFood(name.replace(QUALIFICATION_PATTERN, ''), context);
   return (
     match && {
-      food: match.food,
+      ...match,
       score: match.score * SIMPLIFIED_NAME_SCORE_FACTOR,
       isStrong: false,
     }
@@ -101,7 +111,7 @@ function matchSimplifiedName(name: string, context: FoodContext): FoodMatch | un
 /** Returns the catalog food that `line` names, in the state that its notes describe. */
 export function matchLine(line: ParsedLine, context: FoodContext): FoodMatch | undefined {
   const { foodText, notes } = splitName(line.name);
-  const reading = selectReading(
+  const alternative = selectAlternative(
     findCitrusPart(foodText, notes) ??
       (context === 'recipe' ? normalizeFoodText(foodText, line) : foodText),
     context,
@@ -109,7 +119,7 @@ export function matchLine(line: ParsedLine, context: FoodContext): FoodMatch | u
   // In a recipe, "potatoes, mashed" is an instruction; in a meal it is what was eaten.
   const varietyNotes =
     context === 'meal' ? notes : notes.filter(note => !INSTRUCTION_PATTERN.test(note));
-  const name = prependVariety(reading, varietyNotes, context);
+  const name = prependVariety(alternative, varietyNotes, context);
   const stateWords = listStateWords(line, notes, context).filter(word => !name.includes(word));
   const match = matchFood([...stateWords, name].join(' '), context);
   return match ?? matchSimplifiedName(name, context);

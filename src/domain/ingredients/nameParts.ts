@@ -1,4 +1,4 @@
-export type Size = 'small' | 'medium' | 'large';
+export type Size = 'mini' | 'small' | 'medium' | 'large';
 
 export interface NameParts {
   /** The words that name the food, without its size or purpose. */
@@ -9,12 +9,13 @@ export interface NameParts {
 }
 
 const SIZE_PATTERNS: readonly (readonly [Size, RegExp])[] = [
+  ['mini', /\b(?:mini(?! cheddars| eggs|[ -]wheats)|fun[ -]sized?)\b/i],
   ['small', /\b(?:small|sm)\b/i],
   ['medium', /\b(?:medium|med)\b/i],
-  ['large', /\b(?:large|lg|jumbo|big(?! mac))\b/i],
+  ['large', /\b(?:large|lg|jumbo|king[ -]sized?|big(?! mac))\b/i],
 ];
 const SIZE_PREFIX_PATTERN =
-  /^(?:(?:extra|very)[ -])?(?:small|sm|medium|med|large|lg|jumbo|big(?! mac))\b\.?(?:[ -]sized?)? ?/i;
+  /^(?:(?:extra|very)[ -])?(?:mini(?! cheddars| eggs|[ -]wheats)|(?:fun|king)(?=[ -]size)|small|sm|medium|med|large|lg|jumbo|big(?! mac))\b\.?(?:[ -]sized?)? ?/i;
 
 const PARENTHESIS_PATTERN = /\(([^()]*)\)?/g;
 const CLAUSE_SEPARATOR_PATTERN = /[,;)]| - /;

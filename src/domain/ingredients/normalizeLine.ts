@@ -1,4 +1,6 @@
-type Rewrite = readonly [pattern: RegExp, replacement: string];
+import { SMALL_NUMBER_REWRITES } from './numberWords';
+
+export type Rewrite = readonly [pattern: RegExp, replacement: string];
 
 const LIST_MARKER_PATTERN =
   /^(?:[^\p{L}\p{N}(~.[]+|\[ ?[x✓]? ?\]|\(?\d{1,3}(?:\) ?|\. |\.(?=\p{L}))(?!$)|[a-z][.)] |o (?=\d))+/u;
@@ -25,9 +27,6 @@ const PUNCTUATION_REWRITES: readonly Rewrite[] = [
   [/[ ,;]{1,20}$/, ''],
 ];
 
-const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen';
-
 /** A number that is part of a food's name, as in "five spice" and "half and half". */
 const NUMBERED_NAME_PATTERN =
   /^(half[ -](and|&|n)[ -]half|half[ -]fat|quarter[ -]pounder|(three|four|five|seven|[57])[ -]?(spice|bean|cheese|grain|up)\b(?!.*s$))/i;
@@ -44,10 +43,7 @@ const NUMBER_WORD_REWRITES: readonly Rewrite[] = [
   [/^(?:a |one[ -])?quarter (?:of )?(?:an? )?/i, '1/4 '],
   [/^three[ -]quarters? (?:of )?(?:an? )?/i, '3/4 '],
   [/^an? /i, '1 '],
-  ...NUMBER_WORDS.split(' ').map((word, index): Rewrite => [
-    new RegExp(`^(?<rangeStart>\\d+ (?:or|to) )?${word}(?: |$)`, 'i'),
-    `$<rangeStart>${index + 1} `,
-  ]),
+  ...SMALL_NUMBER_REWRITES,
   [/^(\d+) (?:and|&) (?:a )?half /i, '$1 1/2 '],
 ];
 
@@ -72,6 +68,8 @@ const NUMERAL_REWRITES: readonly Rewrite[] = [
   ],
   // "3 1/4-inch slices" is three slices.
   [/^(\d+) (\d\/\d-inch\S*)(?= (?:slices|pieces|rounds))/i, '$1 ($2)'],
+  // The catalog's omelettes have two eggs each.
+  [/^(?:1 )?([1-6])[ -]eggs? (?!white)(?=(?:\w+ )?omelet)/i, '$1/2 '],
   [/([,;:=+])(?=\d)/g, '$1 '],
   [/\(e?s\)/g, ''],
   [/ ?[([] ?/g, ' ('],
@@ -85,7 +83,7 @@ const GROUP_LABEL_PATTERN =
 const PART_OF_FOOD_PATTERN =
   /^([a-z ,]*\b(?:juice|zest|rind|peel|leaves|seeds|stalks|kernels|flesh)) (?:of|from) ((?:\d|(?:an?|one|two|three|four|half|about) ).*)$/i;
 
-function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
+export function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
   return rewrites
     .reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)
     .trim();

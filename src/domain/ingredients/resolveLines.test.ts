@@ -127,3 +127,11 @@ describe('pasted text', () => {
     );
   });
 });
+
+test.each([
+  ['1 lb hamburger', 'Beef mince, raw'],
+  ['1 tbsp curry', 'Curry powder'],
+  ['250 g lasagne', 'Lasagne sheets, dry'],
+])('resolves the dish name in the recipe line "%s" to an ingredient', (line, expectedName) => {
+  expect(resolveIngredientLines([line], 'recipe')[0]?.item?.name).toBe(expectedName);
+});

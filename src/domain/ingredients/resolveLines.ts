@@ -1,6 +1,8 @@
 import { getFood } from '../catalog/catalog';
 import { buildCatalogItem } from '../catalog/catalogItem';
+import { isCommonName } from '../catalog/commonMatcher';
 import type { FoodContext } from '../catalog/food';
+import type { FoodMatch } from '../catalog/foodMatcher';
 import type { FoodItem } from '../food/foodItem';
 
 import { splitAtAmounts } from './compoundLine';
@@ -42,13 +44,30 @@ function addWrittenName(item: FoodItem, name: string): FoodItem {
   return { ...item, ingredientsText: texts.filter(Boolean).join('; ') };
 }
 
-export function resolveLine(line: string, context: FoodContext): ResolvedLine {
+function isAcceptableMatch(match: FoodMatch, line: ParsedLine, context: FoodContext): boolean {
+  if (match.isStrong) {
+    return true;
+  }
+  // A meal is logged without a review of weak matches, so only a word such as a brand may be
+  // unexplained. A recipe line without an amount may be a remark rather than a food.
+  return context === 'meal'
+    ? match.food.isCommon && match.omittedTerms.length === 0
+    : line.measure !== '';
+}
+
+/** A unit without a number is not an amount when it starts a food's name: "glass noodles". */
+function parseFoodLine(line: string): ParsedLine {
   const parsedLine = parseIngredientLine(line);
+  const isName = /^\D+$/.test(parsedLine.measure) && isCommonName(line);
+  return isName ? { measure: '', name: line, amounts: [] } : parsedLine;
+}
+
+export function resolveLine(line: string, context: FoodContext): ResolvedLine {
+  const parsedLine = parseFoodLine(line);
   const { name, measure } = parsedLine;
   const unresolvedLine = { line, name, measure, matchScore: 0 };
   const match = matchLine(parsedLine, context);
-  // A line without an amount may be a remark rather than a food, so it needs a strong match.
-  if (!match || (measure === '' && !match.isStrong)) {
+  if (!match || !isAcceptableMatch(match, parsedLine, context)) {
     return unresolvedLine;
   }
   const weight = weighLine(parsedLine, match.food, context);

@@ -44,7 +44,7 @@ test('uses cooked values for rice', () => {
   expect(resolveTypedMeal('100 g rice')[0]?.item?.nutrients.kcal).toBe(130);
 });
 
-test('counts the milk in a coffee as a splash', () => {
+test('assumes less than the default portion for the milk in a coffee', () => {
   expect(resolveTypedMeal('coffee with soy milk').at(-1)?.item?.nutrients.kcal).toBeLessThan(40);
 });
 

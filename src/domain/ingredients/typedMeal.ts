@@ -1,24 +1,22 @@
+import { CONTEXTUAL_NAMES } from '../../data/mealWords';
 import { matchFood } from '../catalog/foodMatcher';
 
 import { isAmountOnly, listIngredientLines } from './lineList';
+import { MEAL_SEPARATOR_PATTERN, normalizeMealText } from './mealText';
 import { isDescription, removeSize } from './nameParts';
 import { parseIngredientLine } from './parseLine';
 import { resolveLine, type ResolvedLine } from './resolveLines';
 
-/** Captures a separator outside parentheses. A comma between digits is a decimal comma. */
-const SEPARATOR_PATTERN =
-  /((?:(?<!\d),|,(?!\d)|[;+]) ?(?:and )?| (?:and|with|plus|then|on|in|&) | w\/ ?)(?![^(]*\))/i;
-const NARRATION_PATTERN =
-  /^(?:for )?(?:breakfast|lunch|dinner|snack)(?:[:,] ?| (?=i ))|\b(?:i (?:just )?)?(?:had|ate|drank) | for (?:breakfast|lunch|dinner|a snack)\b|[.!]+$| (?:and|with|plus|&)$/gim;
 const OMISSION_PATTERN =
-  /(?:,| and| with| but)? (?:without|no|hold the) (?:added )?\w+(?=$|[,;]| and | with )/gi;
+  /(?:,| and| with| but)? (?:without|w\/o|no|hold the) (?:added |any |the )?(?:\w+ (?:cream|cheese|sauce|dressing)|\w+)(?: or \w+)*(?=$|[,;]| and | with | no | \d)/gi;
 const TRAILING_AMOUNTS_PATTERN = /^\D.*\d ?(?:k?g|m?l|oz)$/i;
 const AFTER_AMOUNT_PATTERN = /(?<=\d ?(?:k?g|m?l|oz)) (?=[a-z])/i;
 /** A calorie figure, as in "sauce 40 kcal", belongs to the name before it. */
 const BEFORE_AMOUNT_PATTERN =
-  /(?<=[a-z]{3})(?<!about|around|from) (?=\d[\d./]* ?(?!k?cal(?:orie)?s?\b|percent)[a-z]+\b)(?![^(]*\))/i;
-const HOT_DRINK_PATTERN = /\b(?:coffee|tea|americano|espresso)s?\b/i;
-const DRINK_ADDITION_PATTERN = /\b(?:milk|cream)$/i;
+  /(?<=[a-z]{3})(?<!about|around|from) (?=(?:\d[\d./]* ?|(?:one|two|three|four|six) (?!bean|cheese))(?!k?cal(?:orie)?s?\b|kj\b|percent)[a-z]+\b)(?![^(]*\))/i;
+const HOT_DRINK_PATTERN = /\b(?:coffee|tea|americano|espresso|long black|cold brew)s?\b/i;
+const SWEETENER_PATTERN = /\b(?:sugar|sweetener|honey|stevia|splenda)s?$/i;
+const DRINK_ADDITION_PATTERN = /\b(?:milk|(?<!ice )cream)$/i;
 const DRINK_ADDITION_MEASURE = '2 tbsp';
 
 interface Phrase {
@@ -36,8 +34,9 @@ function isContinuation(previous: string, { separator, text }: Phrase): boolean 
   if (isAmountOnly(previous)) {
     return true;
   }
-  // The amount of "1/2 avocado on toast" is of the avocado, not of the dish.
-  if (/ on /i.test(separator) && parseIngredientLine(previous).measure !== '') {
+  // The amounts of "1/2 avocado on toast" and "2 shots rum and coke" are of the first food only.
+  const previousMeasure = parseIngredientLine(previous).measure;
+  if ((/ on /i.test(separator) && previousMeasure !== '') || /shot/i.test(previousMeasure)) {
     return false;
   }
   const joinedName = removeSize(parseIngredientLine(previous + separator + text).name);
@@ -55,7 +54,7 @@ function splitPhrases(line: string): Phrase[] {
   const foodText = line.replace(OMISSION_PATTERN, '');
   const phrases: Phrase[] = [];
   let separator = '';
-  for (const [index, token] of foodText.split(SEPARATOR_PATTERN).entries()) {
+  for (const [index, token] of foodText.split(MEAL_SEPARATOR_PATTERN).entries()) {
     if (index % 2 === 1) {
       separator = token;
       continue;
@@ -81,23 +80,36 @@ function joinContinuations(phrases: Phrase[]): Phrase[] {
   return joined;
 }
 
-/** The milk of "coffee with milk" is a splash, not the glass that is its default portion. */
-function resolvePhrase({ text, separator }: Phrase, previous: Phrase | undefined): ResolvedLine {
-  const line = resolveLine(text, 'meal');
-  const isDrinkAddition =
-    line.measure === '' &&
-    /with|w\//i.test(separator) &&
-    HOT_DRINK_PATTERN.test(previous?.text ?? '') &&
-    DRINK_ADDITION_PATTERN.test(text);
-  return isDrinkAddition
-    ? { ...line, item: resolveLine(`${DRINK_ADDITION_MEASURE} ${text}`, 'meal').item }
-    : line;
+/** The milk of "coffee with milk" is a small addition, not the glass that is its default portion. */
+function isDrinkAddition({ text, separator }: Phrase, previousPhrases: Phrase[]): boolean {
+  const previous = previousPhrases.filter(phrase => !SWEETENER_PATTERN.test(phrase.text)).at(-1);
+  return (
+    DRINK_ADDITION_PATTERN.test(text) &&
+    /and|with|w\/|&/i.test(separator) &&
+    HOT_DRINK_PATTERN.test(previous?.text ?? '')
+  );
+}
+
+/** Returns the text of `phrase` with the amount or the food that the rest of `mealText` implies. */
+function applyMealContext(phrase: Phrase, previousPhrases: Phrase[], mealText: string): string {
+  const { measure, name } = parseIngredientLine(phrase.text);
+  if (measure === '' && isDrinkAddition(phrase, previousPhrases)) {
+    return `${DRINK_ADDITION_MEASURE} ${phrase.text}`;
+  }
+  const foodText = removeSize(name);
+  const rule = CONTEXTUAL_NAMES.find(
+    ({ namePattern, mealPattern }) => namePattern.test(foodText) && mealPattern.test(mealText),
+  );
+  return rule ? phrase.text.replace(foodText, rule.foodName) : phrase.text;
 }
 
 /** Resolves a whole meal, such as "2 eggs, toast with butter and a banana", to one line a food. */
 export function resolveTypedMeal(text: string): ResolvedLine[] {
-  return listIngredientLines([text.trim().replace(NARRATION_PATTERN, '')]).flatMap(line => {
+  return listIngredientLines([normalizeMealText(text)]).flatMap(line => {
     const phrases = joinContinuations(splitPhrases(line));
-    return phrases.map((phrase, index) => resolvePhrase(phrase, phrases[index - 1]));
+    return phrases.map((phrase, index) => ({
+      ...resolveLine(applyMealContext(phrase, phrases.slice(0, index), line), 'meal'),
+      line: phrase.text,
+    }));
   });
 }

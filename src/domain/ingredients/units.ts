@@ -22,6 +22,7 @@ const COUNT_UNIT_SPELLINGS: readonly [string, string, ...string[]][] = [
   ['splash', 'splashes', 'glug', 'glugs'], ['spray', 'sprays'], ['square', 'squares'],
   ['squeeze', 'squeezes'], ['stalk', 'stalks', 'rib', 'ribs'], ['tub', 'tubs'],
   ['wedge', 'wedges'], ['floret', 'florets'], ['segment', 'segments'], ['spear', 'spears'],
+  ['schooner', 'schooners'], ['middy', 'middies'], ['stubby', 'stubbies', 'stubbie'],
 ];
 
 const EXTRA_SPELLINGS_BY_UNIT: Record<string, string[]> = {

@@ -32,6 +32,13 @@ test.each([
   expect(listKcal(query)).toEqual([expectedKcal]);
 });
 
+test.each([
+  ['large latte', 470],
+  ['toast without butter', 27],
+])('resolves "%s" as a meal of %d g, which a search would not give', (query, expectedGrams) => {
+  expect(listMealParts(query, AUTHORED_ITEMS)).toMatchObject([{ item: { grams: expectedGrams } }]);
+});
+
 test('resolves an authored food that is one part of a meal', () => {
   expect(listKcal('a banana, 2 power balls')).toEqual([expect.any(Number), 200]);
 });

@@ -1,6 +1,7 @@
 import { extractTerms } from '../catalog/terms';
 import { sumBy } from '../common/math';
 import { scaleFoodItem, type FoodItem } from '../food/foodItem';
+import { removeSize } from '../ingredients/nameParts';
 import { parseIngredientLine } from '../ingredients/parseLine';
 import type { ResolvedLine } from '../ingredients/resolveLines';
 import { resolveTypedMeal } from '../ingredients/typedMeal';
@@ -91,6 +92,12 @@ function resolvePartItem(
     : undefined;
 }
 
+/** A size or an omission, as in "large latte" and "toast, no butter", would be lost in a search. */
+function isSearch(query: string, { measure, name, item }: ResolvedLine): boolean {
+  const isPlainName = normalizeName(removeSize(name)) === normalizeName(query);
+  return measure === '' && (isPlainName || !item);
+}
+
 /**
  * Splits `query` into foods with amounts; a name in `authoredItems` takes precedence over the
  * catalog. Returns no parts for one name without an amount, which is a search.
@@ -105,7 +112,7 @@ export function listMealParts(query: string, authoredItems: ItemsByName): MealPa
     return [{ key: query, line: query, name: wholeItem.name, item: wholeItem }];
   }
   const lines = resolveTypedMeal(query);
-  if (lines.length === 1 && lines[0]?.measure === '') {
+  if (lines.length === 1 && lines.every(line => isSearch(query, line))) {
     return [];
   }
   return lines.map((resolvedLine, index) => {

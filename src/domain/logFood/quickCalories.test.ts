@@ -40,3 +40,7 @@ test('returns undefined or text with a digit for an arbitrary query', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each(['1200 kJ', '1,200kj', '1200 kilojoules'])('converts %j to 287 kcal', query => {
+  expect(parseCalorieQuery(query)).toEqual({ kcalText: '287', name: '' });
+});

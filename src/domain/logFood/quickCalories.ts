@@ -3,11 +3,15 @@ import { DEFAULT_PORTION } from '../portion/portionAmount';
 
 export const MAX_PORTION_KCAL = 10_000;
 
+const KJ_PER_KCAL = 4.184;
+
 const NUMBER = String.raw`[-−+]?\d[\d.,'’]*(?: \d{3})?`;
 const UNIT = String.raw`(?:kcals?|cals?|(?:kilo)?calories)\b\.?`;
 const BARE_NUMBER_PATTERN = new RegExp(`^~? ?(${NUMBER})$`);
 /** Captures the text before the number, the number, and the text after its unit. */
 const NAMED_NUMBER_PATTERN = new RegExp(String.raw`^(\D*?)(${NUMBER}) ?${UNIT}(\D*)$`, 'i');
+/** A whole number of kilojoules, with or without a digit group separator. */
+const KILOJOULE_PATTERN = /(?<![\d.,])(\d{1,2}[,. ]\d{3}|\d{1,6}) ?(?:kj|kilojoules?)\b/i;
 const FILLER_PATTERN =
   /[()~:,=]|(?:^| )[-–—](?= |$)|^ *(?:of|for)\b|\b(?:about|around|roughly) *$/gi;
 
@@ -18,12 +22,17 @@ interface CalorieQuery {
   name: string;
 }
 
-/** Recognises "450", "450 kcal" and "canteen pizza 450 kcal"; returns undefined for other text. */
+function convertKilojoules(_match: string, kilojouleText: string): string {
+  return `${Math.round(Number(kilojouleText.replace(/\D/g, '')) / KJ_PER_KCAL)} kcal`;
+}
+
+/** Recognises "450", "1,200 kJ" and "canteen pizza 450 kcal"; returns undefined for other text. */
 export function parseCalorieQuery(query: string): CalorieQuery | undefined {
   const text = query
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
+    .replace(KILOJOULE_PATTERN, convertKilojoules)
     .trim();
   const bareNumber = BARE_NUMBER_PATTERN.exec(text)?.[1];
   if (bareNumber !== undefined) {

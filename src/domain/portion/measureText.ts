@@ -1,6 +1,8 @@
 import { formatQuantity } from 'format-quantity';
 import pluralize from 'pluralize';
 
+import { singularizeWord } from '../catalog/terms';
+
 /** Abbreviations and sizes, which have no plural form: "2 tbsp", "2 large". */
 const INVARIANT_PATTERN =
   /(^|[\s-])(tbsp|tsp|oz|lb|k?g|[mcd]?l|mini|small|medium|large|jumbo|regular|whole|each|thin|thick)$/i;
@@ -21,7 +23,7 @@ export function inflectMeasureLabel(label: string, quantity: number): string {
 }
 
 export function singularizeMeasureLabel(label: string): string {
-  return inflectNoun(label, word => pluralize.singular(word));
+  return inflectNoun(label, singularizeWord);
 }
 
 /** Returns "1½" for 1.5, and undefined for a quantity that cooks do not write as a fraction. */

@@ -1,4 +1,4 @@
-import { tokenizeText } from './tokenize';
+import { tokenizeLexiconWord } from './tokenize';
 
 /** A range of tokens; `end` is exclusive. */
 export interface TokenRange {
@@ -17,7 +17,7 @@ interface IndexedPhrase<Value> {
 }
 
 /** Phrases by the stem of their first word. */
-export type PhraseIndex<Value> = Map<string, IndexedPhrase<Value>[]>;
+type PhraseIndex<Value> = Map<string, IndexedPhrase<Value>[]>;
 
 /** Indexes lists of phrases in the syntax of TermSet, each list with the value of its matches. */
 export function buildPhraseIndex<Value>(
@@ -29,7 +29,7 @@ export function buildPhraseIndex<Value>(
       const words = phrase
         .trim()
         .split(' ')
-        .map(word => word.split('|').flatMap(tokenizeText));
+        .map(word => word.split('|').flatMap(tokenizeLexiconWord));
       for (const firstStem of words[0] ?? []) {
         index.set(firstStem, [...(index.get(firstStem) ?? []), { words, value }]);
       }

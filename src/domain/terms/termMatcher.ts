@@ -12,6 +12,7 @@ import {
 import {
   buildTextContext,
   getQualifiedClauseIndex,
+  hasCompleteRecipe,
   hasSubIngredients,
   isNegated,
   startsFreeCompound,
@@ -74,7 +75,9 @@ function resolveLevel(
 
   function getMatchLevel(match: TermMatch): AllergenLevel | undefined {
     const { kind } = match.value;
-    const isExempt = exemptClauseIndexes.has(context.clauseIndexes[match.start] ?? 0);
+    const isExempt =
+      exemptClauseIndexes.has(context.clauseIndexes[match.start] ?? 0) ||
+      hasCompleteRecipe(match, context);
     const isPrecaution = context.precautionFlags[match.start];
     if (kind === 'ingredients' || (kind === 'products' && !isExempt)) {
       return isPrecaution ? 'may_contain' : 'contains';
@@ -90,14 +93,16 @@ function resolveLevel(
   return getHighestLevel(matches.map(getMatchLevel));
 }
 
-/** Returns a function that detects the ids of `termSets` in a text. It indexes them on first use. */
+/** Returns a function that detects the ids of `lexicons` in a text. It indexes them on first use. */
 export function createTermMatcher<Id extends string>(
-  termSets: Record<Id, TermSet>,
+  ...lexicons: Record<Id, TermSet>[]
 ): TermMatcher<Id> {
   const getIndex = createLazyGetter(() =>
     buildPhraseIndex(
-      (Object.keys(termSets) as Id[]).flatMap(id =>
-        TERM_KINDS.map(kind => ({ phrases: termSets[id][kind] ?? '', value: { id, kind } })),
+      lexicons.flatMap(termSets =>
+        (Object.keys(termSets) as Id[]).flatMap(id =>
+          TERM_KINDS.map(kind => ({ phrases: termSets[id][kind] ?? '', value: { id, kind } })),
+        ),
       ),
     ),
   );

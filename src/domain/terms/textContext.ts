@@ -1,3 +1,4 @@
+import { COMPOUND_FOOD_STEMS } from '../../data/allergens/preparedFoodTerms';
 import { createLazyGetter } from '../common/lazy';
 
 import { buildPhraseIndex, findPhrases, type PhraseMatch, type TokenRange } from './phraseIndex';
@@ -32,6 +33,7 @@ const CONJUNCTIONS = new Set(['and', 'with', 'on', 'in', 'or', 'over', 'then']);
 /** After these words, "free" does not negate the word before it: "eggs free range". */
 const WORDS_BOUND_TO_FREE = new Set(['range', 'run', 'flowing', 'from', 'of']);
 const MIN_SUB_INGREDIENT_COUNT = 2;
+const MIN_COMPLETE_LIST_COUNT = 4;
 /** A bracket without one of these words holds a remark, such as "(rolled, whole)". */
 const COMMON_INGREDIENTS = new Set(
   'sugar syrup water salt oil fat flour starch cocoa almond cashew hazelnut walnut'.split(' '),
@@ -135,25 +137,37 @@ export function getQualifiedClauseIndex({ start, end }: TokenRange, context: Tex
   return (clauseIndexes[start] ?? 0) - Number(isStandalone);
 }
 
-/** Returns whether a label lists the term's own ingredients, in brackets or after a colon. */
-export function hasSubIngredients({ end }: TokenRange, context: TextContext): boolean {
-  if (!context.isIngredientList) {
-    return false;
-  }
-  if (context.tokens[end] === COLON || context.tokens[end] === 'contain') {
-    return true;
-  }
+/** Returns the number of ingredients in the brackets that follow a term of a label, or 0. */
+function countSubIngredients({ end }: TokenRange, context: TextContext): number {
   let bracketDepth = 0;
   let ingredientCount = 1;
   let hasCommonIngredient = false;
   for (const token of context.tokens.slice(end, end + MAX_BRACKET_TOKEN_COUNT)) {
     bracketDepth += getBracketDepthChange(token);
-    const isPunctuation = token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR;
-    if (bracketDepth < 0 || (bracketDepth === 0 && isPunctuation)) {
+    const isBoundary =
+      token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR || CONJUNCTIONS.has(token);
+    if (bracketDepth < 0 || (bracketDepth === 0 && isBoundary)) {
       break;
     }
-    ingredientCount += Number(isPunctuation);
+    ingredientCount += Number(isBoundary);
     hasCommonIngredient ||= bracketDepth > 0 && COMMON_INGREDIENTS.has(token);
   }
-  return hasCommonIngredient && ingredientCount >= MIN_SUB_INGREDIENT_COUNT;
+  return context.isIngredientList && hasCommonIngredient ? ingredientCount : 0;
+}
+
+/** Returns whether a label lists the term's own ingredients, in brackets or after a colon. */
+export function hasSubIngredients(range: TokenRange, context: TextContext): boolean {
+  const nextToken = context.tokens[range.end];
+  return (
+    (context.isIngredientList && (nextToken === COLON || nextToken === 'contain')) ||
+    countSubIngredients(range, context) >= MIN_SUB_INGREDIENT_COUNT
+  );
+}
+
+/** Returns whether the term is a compound food whose whole recipe follows it in brackets. */
+export function hasCompleteRecipe(range: TokenRange, context: TextContext): boolean {
+  return (
+    COMPOUND_FOOD_STEMS.has(context.tokens[range.end - 1] ?? '') &&
+    countSubIngredients(range, context) >= MIN_COMPLETE_LIST_COUNT
+  );
 }

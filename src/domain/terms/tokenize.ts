@@ -1,3 +1,5 @@
+import { COMPOUND_PARTS } from '../../data/allergens/foreignTerms';
+
 export const CLAUSE_SEPARATOR = ',';
 export const SENTENCE_SEPARATOR = '.';
 export const COLON = ':';
@@ -18,11 +20,15 @@ const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’`\u00ad\u200b\ufeff]/g;
 const LIST_SYMBOL_PATTERN = /\s[-–—]\s|[•·|+]/g;
 /** The first of two words that a label joins without a space: "wholemilk", "wheatstarch". */
 const JOINED_WORD_PATTERN = new RegExp(
-  '(?:whole|skim|skimmed|nonfat|dried)(?=milk|egg)|' +
+  '(?:whole|skim|skimmed|fat|dried|condensed|cows?|goats?|sheeps?)(?=milk|egg)|' +
+    '(?:contains?|from|organic|roasted|malted|durum)' +
+    '(?=almond|barley|egg|fish|gluten|milk|peanut|sesame|soy|wheat)|' +
     '(?:almond|barley|cashew|egg|fish|milk|peanut|sesame|soya?|wheat|whey)' +
-    '(?=butter|chocolate|flour|lecithin|malt|oil|paste|powder|protein|sauce|seed|starch|yolk)',
+    '(?=butter|chocolate|flour|lecithin|malt|oil|paste|powder|protein|sauce|seed|solid|starch|yolk|' +
+    'gluten|kern|noten)',
   'g',
 );
+const COMPOUND_PART_PATTERN = new RegExp(COMPOUND_PARTS.replace(/\s+/g, '|'), 'g');
 /** An E number, a decimal number, a word of any alphabet, or one separator. */
 const TOKEN_PATTERN =
   /e\d{3,4}|\d+(?:[.,]\d+)?|[a-z\u00df-\u1fff\u3040-\ud7ff]+|[,;:/\n\r.!?()[\]{}]/g;
@@ -52,8 +58,14 @@ export function tokenizeText(text: string): string[] {
     .replace(/&/g, ' and ')
     .replace(/œ/g, 'oe')
     .replace(JOINED_WORD_PATTERN, '$& ')
+    .replace(COMPOUND_PART_PATTERN, ' $& ')
     .match(TOKEN_PATTERN);
   return (tokens ?? []).map(token => SEPARATOR_BY_CHARACTER.get(token) ?? stemWord(token));
+}
+
+/** Tokenizes one word of a lexicon. Most are plain, and need none of the normalisation of a text. */
+export function tokenizeLexiconWord(word: string): string[] {
+  return /^[a-z]+$/.test(word) ? [stemWord(word)] : tokenizeText(word);
 }
 
 export function isSeparator(token: string): boolean {
