@@ -1,8 +1,7 @@
 // The catalog's file format, shared by the import, the predeploy check and the lookup.
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 
 import { z } from 'zod';
 
@@ -24,8 +23,6 @@ const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-const gunzipBuffer = promisify(gunzip);
-
 export function getShardIndex(barcodeKey: string): number {
   return Number(barcodeKey) % SHARD_COUNT;
 }
@@ -40,7 +37,7 @@ export async function readManifest(catalogDirectory: string): Promise<Manifest> 
 }
 
 export async function readShard(shardDirectory: string, shardIndex: number): Promise<Buffer> {
-  return gunzipBuffer(await readFile(getShardPath(shardDirectory, shardIndex)));
+  return gunzipSync(await readFile(getShardPath(shardDirectory, shardIndex)));
 }
 
 /** Returns one line of a shard. `barcode` comes first, so a line is identified without parsing it. */

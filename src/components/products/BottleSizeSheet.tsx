@@ -8,6 +8,9 @@ import type { BarcodeRouteParams } from '../../navigation/routes/barcodeRoutes';
 import { logNewBottle } from '../../store/products/productThunks';
 import { WaterAmountSheet } from '../water/WaterAmountSheet';
 
+/** The suggested amounts: the most common bottle, and one glass from a large container. */
+const SUGGESTED_ML = { bottle: 500, largeContainer: 250 };
+
 interface BottleSizeSheetProps {
   bottle: Bottle;
   date: LocalDate;
@@ -25,7 +28,7 @@ export function BottleSizeSheet({
 }: BottleSizeSheetProps): ReactElement {
   const { t } = useTranslation('barcode');
   const dispatch = useAppDispatch();
-  const wording = bottle.product && isLargeContainer(bottle.product) ? 'large' : 'size';
+  const kind = bottle.product && isLargeContainer(bottle.product) ? 'largeContainer' : 'bottle';
 
   async function logAmount(ml: number): Promise<void> {
     const entry = await dispatch(logNewBottle(bottle, ml, date));
@@ -35,8 +38,9 @@ export function BottleSizeSheet({
 
   return (
     <WaterAmountSheet
-      title={t(`water.${wording}Title`)}
-      message={t(`water.${wording}Message`)}
+      title={t(`water.${kind}Title`)}
+      message={t(`water.${kind}Message`)}
+      initialMl={SUGGESTED_ML[kind]}
       onConfirm={logAmount}
       onClose={onClose}
     />

@@ -35,7 +35,7 @@ export function ProductFacts({ product }: { product: Product | undefined }): Rea
   const title = titleParts.filter(Boolean).join(' · ');
   return (
     <Column fill>
-      {title !== '' && <AppText variant="label">{title}</AppText>}
+      <AppText variant="label">{title || t('product.code', { code: product?.sourceCode })}</AppText>
       {product?.serving && (
         <AppText variant="caption" tone="textMuted">
           {formatServing(product.serving)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
+import { removeDuplicates } from '../../domain/common/arrays';
 import type { LocalDate } from '../../domain/common/dates';
 import type { Bottle } from '../../domain/products/bottle';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -31,6 +32,7 @@ export function ScannedWaterSummary({
   const total = formatVolume(totalMl);
   const goal = formatVolume(goalMl);
   const title = t('water.added', { amount: formatVolume(loggedMl) });
+  const names = removeDuplicates([product?.name ?? t('water.ownBottle'), product?.brand]);
   useAnnouncement(title);
   return (
     <Column align="center" gap="md">
@@ -56,7 +58,7 @@ export function ScannedWaterSummary({
           {title}
         </AppText>
         <AppText tone="textMuted" align="center">
-          {[product?.name ?? t('water.ownBottle'), product?.brand].filter(Boolean).join(' · ')}
+          {names.filter(Boolean).join(' · ')}
         </AppText>
       </Column>
       {totalMl >= goalMl ? (

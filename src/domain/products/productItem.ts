@@ -6,8 +6,9 @@ import { DEFAULT_PORTION } from '../portion/portionAmount';
 
 import { BASIS_AMOUNT, type Product, type Size } from './product';
 
-/** A container up to this size is presumed to be consumed whole. */
+/** A container within both limits is presumed to be consumed whole. */
 const MAX_SINGLE_SERVING_AMOUNTS = { g: 150, ml: 600 };
+const MAX_SINGLE_SERVING_KCAL = 500;
 
 /** Labels state no density, so 1 ml counts as 1 g, as it does in the source data. */
 const VOLUME_MEASURES: Measure[] = [
@@ -26,9 +27,12 @@ function listPackageMeasures(product: Product): Measure[] {
     return [];
   }
   const { amount, unit, containerCount } = packageSize;
-  const wholePackage = { label: 'package', grams: amount * containerCount };
+  const pack = { label: 'pack', grams: amount * containerCount };
   const container = { label: unit === 'ml' ? 'container' : 'item', grams: amount };
-  return containerCount > 1 ? [container, wholePackage] : [wholePackage];
+  if (containerCount > 1) {
+    return [container, pack];
+  }
+  return [unit === 'ml' ? container : pack];
 }
 
 /** Lists the units that the serving picker offers in addition to the item's own and the weights. */
@@ -47,7 +51,11 @@ function getDefaultAmount(product: Product): Pick<FoodItem, 'grams' | 'portion'>
   }
   const unit = getBasisUnit(product);
   const [container] = listPackageMeasures(product);
-  if (container && container.grams <= MAX_SINGLE_SERVING_AMOUNTS[unit]) {
+  if (
+    container &&
+    container.grams <= MAX_SINGLE_SERVING_AMOUNTS[unit] &&
+    (product.nutrients.kcal * container.grams) / BASIS_AMOUNT <= MAX_SINGLE_SERVING_KCAL
+  ) {
     return { grams: container.grams, portion: { quantity: 1, label: container.label } };
   }
   return {

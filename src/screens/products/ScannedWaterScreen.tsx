@@ -25,7 +25,6 @@ export function ScannedWaterScreen(): ReactElement {
           <Button
             fill
             variant="secondary"
-            icon="barcode-scan"
             label={t('scanner.scanAnother')}
             onPress={() => navigator.goBack()}
           />

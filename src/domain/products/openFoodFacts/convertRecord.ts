@@ -6,7 +6,7 @@ import { getCategoryIllustration } from './categoryIllustration';
 import { readTags, readText, readTranslatedText, type SourceObject } from './fields';
 import { readNutrition, type Nutrition } from './nutrition';
 import { isPlainWater } from './plainWater';
-import { convertToFluidOunces, readPackageSize, readServing } from './sizes';
+import { readFoodSizes, readServing, readWaterSizes } from './sizes';
 
 const MAX_INGREDIENTS_LENGTH = 8000;
 const SHORT_CODE_LENGTH = 8;
@@ -35,43 +35,35 @@ export function convertRecord(record: SourceObject): Product | RejectionReason {
   if (!barcode) {
     return 'invalid_barcode';
   }
-  const brand = readText(readText(record.brands)?.split(',')[0]);
   const name =
     readTranslatedText(record, 'product_name') ?? readTranslatedText(record, 'generic_name');
   if (name === undefined) {
     return 'missing_name';
   }
-  const label = {
-    barcode: barcode.key,
-    sourceCode: barcode.digits,
-    name,
-    brand,
-    ingredientsText: readTranslatedText(record, 'ingredients_text', MAX_INGREDIENTS_LENGTH),
-    ...readAllergens(record),
-  };
+  const ingredientsText = readTranslatedText(record, 'ingredients_text', MAX_INGREDIENTS_LENGTH);
+  const { allergens, traces } = readAllergens(record);
   const categories = readTags(record.categories_tags);
   const serving = readServing(record);
-  const nutrition = readNutrition(record, serving);
-  if (isPlainWater({ ...label, categories, nutrients: nutrition?.nutrients })) {
-    const waterRecord = convertToFluidOunces(record);
-    return {
-      ...label,
-      ...(nutrition ?? WATER_NUTRITION),
-      serving: readServing(waterRecord),
-      packageSize: readPackageSize(waterRecord),
-      illustration: 'droplet',
-      isPlainWater: true,
-    };
-  }
+  const statedNutrition = readNutrition(record, serving);
+  const nutrients = statedNutrition?.nutrients;
+  const isWater = isPlainWater({ name, ingredientsText, allergens, traces, categories, nutrients });
+  const nutrition = statedNutrition ?? (isWater ? WATER_NUTRITION : undefined);
   if (!nutrition) {
     return 'missing_energy';
   }
   return {
-    ...label,
+    barcode: barcode.key,
+    sourceCode: barcode.digits,
+    name,
+    brand: readText(readText(record.brands)?.split(',')[0]),
+    illustration: isWater ? 'droplet' : getCategoryIllustration(categories),
+    ingredientsText,
+    allergens,
+    traces,
+    isPlainWater: isWater,
     ...nutrition,
-    serving,
-    packageSize: readPackageSize(record),
-    illustration: getCategoryIllustration(categories),
-    isPlainWater: false,
+    ...(isWater
+      ? readWaterSizes(record)
+      : readFoodSizes(record, serving, nutrition.nutrients.kcal)),
   };
 }

@@ -25,13 +25,15 @@ export function readObject(value: unknown): SourceObject {
   return isSourceObject(value) ? value : {};
 }
 
-/** Returns one line of text without HTML entities or the underscores that mark allergens. */
+/** Returns one line of text without HTML or the underscores that mark allergens. */
 export function readText(value: unknown, maxLength = MAX_SHORT_TEXT_LENGTH): string | undefined {
   if (typeof value !== 'string' && typeof value !== 'number') {
     return undefined;
   }
   const text = String(value)
     .normalize('NFC')
+    .replace(/<(?:br|\/?p) ?\/?>/gi, ' ')
+    .replace(/<\/?(?:b|i|u|em|strong|span)\b[^<>]*>/gi, '')
     .replace(/&#?\w{2,4};/g, entity => CHARACTERS_BY_ENTITY.get(entity) ?? entity)
     .replace(/[_\u200b\ufeff]/g, '')
     .replace(/\s{2,}|[^\S ]/g, ' ')

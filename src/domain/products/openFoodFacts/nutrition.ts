@@ -81,11 +81,11 @@ function selectKcal(set: NutrientSet, macroKcal: number, limitFactor: number): n
   const convertedKcal = (statedKj ?? NaN) / KJ_PER_KCAL;
   const isNear = (kcal: number, referenceKcal: number): boolean =>
     Math.abs(kcal - referenceKcal) < referenceKcal * ENERGY_TOLERANCE_RATIO;
-  const isOutvoted =
+  const isStatedKcalInconsistent =
     isNear(convertedKcal, macroKcal) &&
     !isNear(statedKcal, macroKcal) &&
     !isNear(statedKcal, convertedKcal);
-  const candidates = isOutvoted ? [convertedKcal] : [statedKcal, convertedKcal];
+  const candidates = isStatedKcalInconsistent ? [convertedKcal] : [statedKcal, convertedKcal];
   return [...candidates, macroKcal].find(kcal => kcal <= MAX_KCAL_PER_100G * limitFactor);
 }
 

@@ -28,7 +28,7 @@ const SIZE_UNITS: readonly SizeUnit[] = [
 
 const AMOUNT_DECIMAL_COUNT = 2;
 
-const NUMBER = String.raw`(?:\d+ )?\d/\d\b|\d* ?[¼-¾⅐-⅞]|\d 000|\d*[.,]?\d+`;
+const NUMBER = String.raw`(?:\d+ )?\d/\d\b|\d* ?[¼-¾⅐-⅞]|\b1 \d\d0|\b\d 000|\d*[.,]?\d+`;
 /** Captures the number, then one group for each element of SIZE_UNITS. */
 const SIZE_PATTERN = new RegExp(
   `(${NUMBER}) ?(?:${SIZE_UNITS.map(({ spellings }) => `(${spellings})`).join('|')})s?(?![a-wyzà-öø-ÿ])`,
