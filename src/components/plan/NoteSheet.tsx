@@ -32,7 +32,7 @@ export function NoteSheet({ meal, onSaved, onClose }: NoteSheetProps): ReactElem
   });
 
   const saveNote = handleSubmit(({ note }) => {
-    showChangeToast(dispatch(saveMeals([{ ...meal, note }])));
+    showChangeToast(dispatch(saveMeals([{ ...meal, note }])), t('note.saved'));
     onSaved();
   });
 

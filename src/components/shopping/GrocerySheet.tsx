@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { PlanLine } from '../../domain/shopping/planLines';
+import { buildPriceOverride, type PlanLine } from '../../domain/shopping/planLines';
 import type { ShoppingItem } from '../../domain/shopping/shoppingItem';
 import { usePriceField } from '../../hooks/shopping/usePriceField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -50,7 +50,7 @@ export function GrocerySheet({ item, line, onClose }: GrocerySheetProps): ReactE
     if (price === undefined) {
       dispatch(priceOverrideRemoved(line.itemKey));
     } else if (price !== line.price) {
-      dispatch(priceOverrideSaved({ id: line.itemKey, currency, price }));
+      dispatch(priceOverrideSaved(buildPriceOverride(line, price, currency)));
     }
     onClose();
   });
@@ -64,7 +64,9 @@ export function GrocerySheet({ item, line, onClose }: GrocerySheetProps): ReactE
     >
       <ListCard>
         {hasQuantity && <ListRow title={t('item.toBuy')} value={line.quantity} />}
-        {hasQuantity && <ListRow title={t('item.used')} value={line.usedQuantity} />}
+        {line.restockCost !== undefined && (
+          <ListRow title={t('item.used')} value={line.usedQuantity} />
+        )}
         <SwitchRow
           title={t('item.inStock')}
           subtitle={t('item.inStockHint')}

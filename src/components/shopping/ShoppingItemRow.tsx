@@ -42,16 +42,18 @@ export function ShoppingItemRow({
           <Icon name="checkbox-blank-outline" tone="outline" />
         )}
         <Column fill>
-          <AppText
-            variant="label"
-            tone={isObtained ? 'textMuted' : 'text'}
-            style={isObtained && previousQuantity === undefined && styles.obtained}
-          >
-            {item.name}{' '}
+          <Row wrap align="baseline" style={styles.title}>
+            <AppText
+              variant="label"
+              tone={isObtained ? 'textMuted' : 'text'}
+              style={isObtained && previousQuantity === undefined && styles.obtained}
+            >
+              {item.name}
+            </AppText>
             <AppText variant="caption" tone="textMuted">
               {item.quantity}
             </AppText>
-          </AppText>
+          </Row>
           {line?.restockCost !== undefined && (
             <AppText variant="caption" tone="textMuted">
               {t('row.uses', { quantity: line.usedQuantity })}
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  title: { columnGap: SPACING.sm },
   obtained: { textDecorationLine: 'line-through' },
   price: {
     flexDirection: 'row',

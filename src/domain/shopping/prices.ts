@@ -4,7 +4,7 @@ import { GROCERIES, type GroceryId } from '../../data/groceries/groceries';
 import { MINOR_UNITS_PER_MAJOR } from '../common/units';
 import { CURRENCIES, type Currency } from '../profile/profile';
 
-const GRAMS_PER_KG = 1000;
+export const GRAMS_PER_KG = 1000;
 
 /**
  * The local shelf price of groceries that cost 1 USD in the United States. Each factor is an
@@ -25,8 +25,8 @@ export const priceOverrideSchema = z.object({
   /** The `itemKey` of a shopping line. */
   id: z.string(),
   currency: z.enum(CURRENCIES),
-  /** The price of the line's `priceQuantity`, in minor units of `currency`. */
-  price: z.int().nonnegative(),
+  /** Minor units of `currency` for one unit of the line's `magnitude`; may be fractional. */
+  price: z.number().nonnegative(),
 });
 export type PriceOverride = z.infer<typeof priceOverrideSchema>;
 

@@ -6,6 +6,7 @@ import {
 } from '../../../test/support/planBuilders';
 import { buildRecipeIndex } from '../plan/planRecipe';
 
+import { buildPriceOverride } from './planLines';
 import { shoppingItemSchema } from './shoppingItem';
 import { buildShoppingList } from './shoppingList';
 
@@ -23,6 +24,11 @@ function buildList(
   const list = buildShoppingList({ weekStart: PLAN_WEEK_START, meals, savedItems, units }, context);
   const rows = list.sections.flatMap(section => section.rows);
   return { ...list, rows, items: rows.map(row => row.item) };
+}
+
+function buildOverrides(ingredientLine, price) {
+  const [{ line }] = buildList([ingredientLine]).rows;
+  return [buildPriceOverride(line, price, 'USD')];
 }
 
 describe('quantities', () => {
@@ -123,9 +129,7 @@ describe('cost', () => {
   });
 
   test('counts a food without an estimate once the user prices it', () => {
-    const overrides = [
-      { id: buildList(['200 g venison']).rows[0].line.itemKey, currency: 'USD', price: 900 },
-    ];
+    const overrides = buildOverrides('200 g venison', 900);
 
     expect(buildList(['200 g venison'], { overrides })).toMatchObject({
       total: 900,
@@ -161,5 +165,21 @@ describe('saved items', () => {
 
   test("omits the user's own item of another week", () => {
     expect(buildList([], { savedItems: [{ ...soap, weekStart: '2027-01-04' }] }).items).toEqual([]);
+  });
+});
+
+describe('buildPriceOverride', () => {
+  test('prices loose produce by the pound', () => {
+    const overrides = buildOverrides('2 carrots', 99);
+
+    expect(buildList(['2 carrots'], { overrides }).rows).toMatchObject([
+      { line: { priceQuantity: '1 lb', price: 99 } },
+    ]);
+  });
+
+  test('scales the price of a food outside the grocery table with its quantity', () => {
+    const overrides = buildOverrides('2 leeks', 250);
+
+    expect(buildList(['6 leeks'], { overrides }).total).toBe(750);
   });
 });

@@ -37,7 +37,9 @@ describe('the shopping list', () => {
 
     setServings(2);
 
-    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Onions 4.*it was 2/);
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(
+      /Onions.*4.*it was 2/,
+    );
   });
 
   test('keeps an item checked without a notice when its quantity decreases', async () => {
@@ -83,7 +85,7 @@ describe('the shopping list', () => {
   test('states the extra cost of whole packs when the plan uses pantry staples', async () => {
     await openList({ slices: { plan: { meals: [buildPlannedMeal()] } } });
 
-    expect(screen.getByText(/^Up to \$\d+\.\d\d more for an empty cupboard/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Up to \$\d+\.\d\d more to restock/)).toBeOnTheScreen();
   });
 
   test('is shared as text grouped by aisle', async () => {

@@ -18,18 +18,23 @@ function findLoggedEntryId(state: RootState, mealId: string): string | undefined
 export function addPlanListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(appForegrounded, dateChanged),
-    effect: (_action, { dispatch, getState }) => {
-      dispatch(pastWeeksPruned({ today: selectToday(getState()) }));
+    effect: (_action, listenerApi) => {
+      listenerApi.dispatch(pastWeeksPruned({ today: selectToday(listenerApi.getState()) }));
     },
   });
 
   for (const actionCreator of [recordSaved, recordRemoved]) {
     startListening({
       actionCreator,
-      effect: ({ payload }, { dispatch, getState }) => {
+      effect: ({ payload }, listenerApi) => {
         const mealId = payload.collection === 'foods' ? payload.record.plannedMealId : undefined;
         if (mealId !== undefined) {
-          dispatch(loggedEntryChanged({ mealId, entryId: findLoggedEntryId(getState(), mealId) }));
+          listenerApi.dispatch(
+            loggedEntryChanged({
+              mealId,
+              entryId: findLoggedEntryId(listenerApi.getState(), mealId),
+            }),
+          );
         }
       },
     });
