@@ -21,6 +21,9 @@ export function splitWords(text: string): string[] {
 }
 
 export function singularizeWord(word: string): string {
+  if (!/s$/i.test(word)) {
+    return word;
+  }
   return SILENT_E_PLURAL_PATTERN.test(word) ? word.slice(0, -1) : pluralize.singular(word);
 }
 
@@ -29,8 +32,7 @@ export function convertWordToTerms(word: string): string[] {
   if (STOP_WORDS.has(word)) {
     return [];
   }
-  const mayBePlural = word.length >= MIN_PLURAL_LENGTH && word.endsWith('s');
-  const singular = mayBePlural ? singularizeWord(word) : word;
+  const singular = word.length >= MIN_PLURAL_LENGTH ? singularizeWord(word) : word;
   const equivalent = WORD_EQUIVALENTS.get(word) ?? WORD_EQUIVALENTS.get(singular);
   return equivalent === undefined ? [singular] : equivalent.split(' ');
 }

@@ -1,5 +1,3 @@
-import pluralize from 'pluralize';
-
 import type { Food, FoodContext } from '../catalog/food';
 import { sumBy } from '../common/math';
 
@@ -18,6 +16,7 @@ const TORTILLA_GRAMS_PER_SQUARED_DIAMETER = 0.75;
 /** In "1 cup peas (about 1 lb)", a mass this far above the volume's is the weight before shelling. */
 const MAX_RESTATEMENT_RATIO = 2;
 const PACKAGE_LABELS = ['bag', 'packet', 'package', 'pack', 'pouch', 'pot', 'container', 'box'];
+const PLURAL_PATTERN = /[^su]s$/i;
 /** A plural without a number, as in "eggs on toast", is this many items of at most this weight. */
 const UNSTATED_PLURAL = { count: 2, maxItemGrams: 80 };
 
@@ -52,7 +51,7 @@ function isPluralOfDefaultItem(food: Food, { foodText }: NameParts): boolean {
     measure?.grams === food.defaultGrams &&
     measure.grams <= UNSTATED_PLURAL.maxItemGrams &&
     isWholeItem(measure) &&
-    !pluralize.isSingular(foodText) &&
+    PLURAL_PATTERN.test(foodText) &&
     // The name of a food such as "Snickers" is not a plural.
     !food.name.endsWith('s')
   );

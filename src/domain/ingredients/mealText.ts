@@ -8,7 +8,7 @@ export const MEAL_SEPARATOR_PATTERN =
   /((?:(?<!\d),|,(?!\d)|[;+]) ?(?:and )?| (?:and|with|plus|then|on|in|&) | w\/ ?)(?![^(]*\))/i;
 
 const EMOJI_PATTERN = /([☕\u{1F300}-\u{1FAFF}])\uFE0F?/gu;
-const WORD_PATTERN = /\p{L}{2}/u;
+const WORD_PATTERN = /[a-z]{2}/i;
 
 const NARRATION_REWRITES: readonly Rewrite[] = [
   [/\b(?:um+|uh+|erm|also|maybe|please|today|tonight|this morning)\b,? ?/gi, ''],

@@ -90,26 +90,32 @@ function isDrinkAddition({ text, separator }: Phrase, previousPhrases: Phrase[])
   );
 }
 
-/** Returns the text of `phrase` with the amount or the food that the rest of `mealText` implies. */
-function applyMealContext(phrase: Phrase, previousPhrases: Phrase[], mealText: string): string {
-  const { measure, name } = parseIngredientLine(phrase.text);
-  if (measure === '' && isDrinkAddition(phrase, previousPhrases)) {
-    return `${DRINK_ADDITION_MEASURE} ${phrase.text}`;
-  }
+/** Returns `line` with the food that its name denotes in `mealText`. */
+function applyContextualName({ line, name }: ResolvedLine, mealText: string): string {
   const foodText = removeSize(name);
   const rule = CONTEXTUAL_NAMES.find(
     ({ namePattern, mealPattern }) => namePattern.test(foodText) && mealPattern.test(mealText),
   );
-  return rule ? phrase.text.replace(foodText, rule.foodName) : phrase.text;
+  return rule ? line.replace(foodText, rule.foodName) : line;
+}
+
+/** Resolves `phrase` with the amount or the food that the rest of the meal implies. */
+function resolvePhrase(phrase: Phrase, previousPhrases: Phrase[], mealText: string): ResolvedLine {
+  const resolvedLine = resolveLine(phrase.text, 'meal');
+  const { line, measure } = resolvedLine;
+  const impliedLine =
+    measure === '' && isDrinkAddition(phrase, previousPhrases)
+      ? `${DRINK_ADDITION_MEASURE} ${line}`
+      : applyContextualName(resolvedLine, mealText);
+  return impliedLine === line
+    ? resolvedLine
+    : { ...resolveLine(impliedLine, 'meal'), line, measure };
 }
 
 /** Resolves a whole meal, such as "2 eggs, toast with butter and a banana", to one line a food. */
 export function resolveTypedMeal(text: string): ResolvedLine[] {
   return listIngredientLines([normalizeMealText(text)]).flatMap(line => {
     const phrases = joinContinuations(splitPhrases(line));
-    return phrases.map((phrase, index) => ({
-      ...resolveLine(applyMealContext(phrase, phrases.slice(0, index), line), 'meal'),
-      line: phrase.text,
-    }));
+    return phrases.map((phrase, index) => resolvePhrase(phrase, phrases.slice(0, index), line));
   });
 }

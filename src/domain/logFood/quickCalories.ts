@@ -1,9 +1,8 @@
+import { KJ_PER_KCAL } from '../common/units';
 import type { FoodItem } from '../food/foodItem';
 import { DEFAULT_PORTION } from '../portion/portionAmount';
 
 export const MAX_PORTION_KCAL = 10_000;
-
-const KJ_PER_KCAL = 4.184;
 
 const NUMBER = String.raw`[-−+]?\d[\d.,'’]*(?: \d{3})?`;
 const UNIT = String.raw`(?:kcals?|cals?|(?:kilo)?calories)\b\.?`;

@@ -31,7 +31,9 @@ export function buildPhraseIndex<Value>(
         .split(' ')
         .map(word => word.split('|').flatMap(tokenizeLexiconWord));
       for (const firstStem of words[0] ?? []) {
-        index.set(firstStem, [...(index.get(firstStem) ?? []), { words, value }]);
+        const indexedPhrases = index.get(firstStem) ?? [];
+        indexedPhrases.push({ words, value });
+        index.set(firstStem, indexedPhrases);
       }
     }
   }
