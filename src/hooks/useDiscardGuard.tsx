@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,26 +21,34 @@ interface DiscardGuard {
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const isDisabledRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isDisabledRef.current) {
       navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
+      return;
+    }
+    setBlockedAction(data.action);
+    // The action can come from a later screen, and the dialog renders only on the focused one.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
     }
   });
 
+  function disableGuard(): void {
+    isDisabledRef.current = true;
+  }
+
   function discardChanges(action: NavigationAction): void {
+    disableGuard();
     setBlockedAction(undefined);
     navigation.dispatch(action);
   }
 
   return {
-    disableGuard() {
-      isDisabledRef.current = true;
-    },
+    disableGuard,
     discardDialog: blockedAction && (
       <ConfirmationDialog
         title={t('discard.title')}

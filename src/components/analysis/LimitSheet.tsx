@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,18 +22,12 @@ interface LimitSheetProps {
   onClose: () => void;
 }
 
-/** Hidden while a screen that it opened has the focus. */
-export function LimitSheet({ limit, target, onClose }: LimitSheetProps): ReactElement | null {
+export function LimitSheet({ limit, target, onClose }: LimitSheetProps): ReactElement {
   const { t } = useTranslation('analysis');
   const { formatTime } = useFormatters();
   const navigator = useNavigator();
-  const isFocused = useIsFocused();
   const isPremium = useAppSelector(selectIsPremium);
   const retryAtMs = useAppSelector(selectRetryAtMs);
-  if (!isFocused) {
-    return null;
-  }
-
   const retryAt = retryAtMs && roundToNearestMinutes(retryAtMs, { roundingMethod: 'ceil' });
   const time = retryAt && formatTime(retryAt.getHours(), retryAt.getMinutes());
   return (

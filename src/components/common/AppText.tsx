@@ -11,7 +11,7 @@ import {
 } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: ColorToken;
   weight?: FontWeight;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -22,8 +23,7 @@ interface ModalLayerProps {
   children: ReactNode;
 }
 
-/** Renders `children` over the whole window, above any native sheet. */
-export function ModalLayer({ onRequestClose, children }: ModalLayerProps): ReactElement {
+function PresentedLayer({ onRequestClose, children }: ModalLayerProps): ReactElement {
   const navigator = useNavigator();
   const isNested = useContext(IsInsideModalContext);
   const isShownRef = useRef(false);
@@ -66,4 +66,11 @@ export function ModalLayer({ onRequestClose, children }: ModalLayerProps): React
       {content}
     </Modal>
   );
+}
+
+/** Renders `children` over the whole window, above any native sheet, while its screen has the focus. */
+export function ModalLayer(props: ModalLayerProps): ReactElement | null {
+  // When another screen opens, Android keeps a Modal above it and iOS dismisses it without an event.
+  const isFocused = useIsFocused();
+  return isFocused ? <PresentedLayer {...props} /> : null;
 }

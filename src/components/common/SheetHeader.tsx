@@ -17,6 +17,7 @@ interface SheetHeaderProps {
   /** Replaces the default, which returns to the previous screen. */
   onClose?: () => unknown;
   isCloseDisabled?: boolean;
+  hasDragHandle?: boolean;
 }
 
 export function SheetHeader({
@@ -24,13 +25,14 @@ export function SheetHeader({
   trailing,
   onClose,
   isCloseDisabled,
+  hasDragHandle = true,
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View collapsable={false} style={styles.header}>
-      <View style={styles.dragHandle} />
+      {hasDragHandle && <View style={styles.dragHandle} />}
       <Row gap="xs">
         <AppText role="heading" variant="heading" numberOfLines={2} fill>
           {title}

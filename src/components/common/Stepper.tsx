@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { clampNumber } from '../../domain/common/math';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { LiveText } from './LiveText';
 
 interface StepperProps {
   /** Completes the accessible names "Increase …" and "Decrease …". */
@@ -38,9 +38,9 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(clampNumber(value - step, min, max))}
       />
-      <AppText aria-live="polite" variant="subheading" align="center" style={styles.value}>
-        {valueText ?? value}
-      </AppText>
+      <LiveText variant="subheading" align="center" style={styles.value}>
+        {valueText ?? String(value)}
+      </LiveText>
       <IconButton
         icon="plus"
         tint="action"

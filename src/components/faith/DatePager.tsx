@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { addLocalDays, type LocalDate } from '../../domain/common/dates';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
+import { LiveText } from '../common/LiveText';
 
 interface DatePagerProps {
   date: LocalDate;
@@ -24,9 +24,9 @@ export function DatePager({ date, maxDate, onChange }: DatePagerProps): ReactEle
         label={t('verse.previousDay')}
         onPress={() => onChange(addLocalDays(date, -1))}
       />
-      <AppText variant="label" align="center" aria-live="polite" fill>
+      <LiveText variant="label" align="center" fill>
         {formatDate(date, 'full')}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="chevron-right"
         tint="action"

@@ -6,9 +6,9 @@ import { SPACING } from '../../constants/layout';
 import type { LocalDate } from '../../domain/common/dates';
 import { getNextPeriod, getPreviousPeriod, type Period } from '../../domain/insights/period';
 import { usePeriodFormatters } from '../../hooks/insights/usePeriodFormatters';
-import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
+import { LiveText } from '../common/LiveText';
 
 interface PeriodPagerProps {
   period: Period;
@@ -27,9 +27,9 @@ export function PeriodPager({ period, maxDate, onChange }: PeriodPagerProps): Re
         label={t(`period.previous.${period.kind}`)}
         onPress={() => onChange(getPreviousPeriod(period))}
       />
-      <AppText variant="label" align="center" aria-live="polite" fill>
+      <LiveText variant="label" align="center" fill>
         {formatRange(period)}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="chevron-right"
         tone="action"

@@ -1,7 +1,7 @@
 import type { LogTarget } from '../../domain/diary/entryLocation';
 import { LogFoodScreen } from '../../screens/logFood/LogFoodScreen';
 import { ManualEntryScreen } from '../../screens/logFood/ManualEntryScreen';
-import { FULL_SCREEN_OPTIONS, SHEET_OPTIONS, type RouteConfig } from '../routeConfig';
+import { FULL_SCREEN_OPTIONS, GUARDED_SHEET_OPTIONS, type RouteConfig } from '../routeConfig';
 
 export type LogFoodRouteParams = {
   LogFood: LogTarget;
@@ -16,6 +16,6 @@ export type LogFoodRouteParams = {
 };
 
 export const LOG_FOOD_ROUTES: RouteConfig[] = [
-  { name: 'LogFood', component: LogFoodScreen, options: SHEET_OPTIONS },
+  { name: 'LogFood', component: LogFoodScreen, options: GUARDED_SHEET_OPTIONS },
   { name: 'ManualEntry', component: ManualEntryScreen, options: FULL_SCREEN_OPTIONS },
 ];

@@ -14,6 +14,7 @@ import { useMealSlot } from '../../hooks/food/useMealSlot';
 import { useMealSubmission } from '../../hooks/logFood/useMealSubmission';
 import { useTypedMeal } from '../../hooks/logFood/useTypedMeal';
 import { useRouteParams } from '../../hooks/useNavigator';
+import { CAN_PREVENT_SHEET_DISMISSAL } from '../../navigation/routeConfig';
 
 export function LogFoodScreen(): ReactElement {
   const { t } = useTranslation('logFood');
@@ -25,11 +26,12 @@ export function LogFoodScreen(): ReactElement {
   const hasMeal = meal.parts.length > 0;
   return (
     <Screen
-      isSheet
+      isSheet={CAN_PREVENT_SHEET_DISMISSAL}
       header={
         <>
           <SheetHeader
             title={t('title')}
+            hasDragHandle={CAN_PREVENT_SHEET_DISMISSAL}
             trailing={<MealSlotPicker slot={slot} onChange={setSlot} />}
           />
           <OtherDateBadge date={date} style={styles.dateBadge} />
