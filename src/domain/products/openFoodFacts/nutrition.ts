@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '../../common/units';
 import {
   getNutrientUnit,
   LABEL_NUTRIENT_KEYS,
@@ -11,7 +12,6 @@ import { BASIS_AMOUNT, type Product, type Serving } from '../product';
 import type { SourceObject } from './fields';
 import { listNutrientSets, type NutrientSet } from './nutrientSets';
 
-const KJ_PER_KCAL = 4.184;
 /** Regulation (EU) 1169/2011, Annex I: salt = sodium × 2.5. */
 const SALT_PER_SODIUM = 2.5;
 const UNITS_PER_GRAM = { g: 1, mg: 1e3, mcg: 1e6 };
