@@ -8,7 +8,7 @@ import {
   type LocalDate,
 } from '../common/dates';
 import { MEAL_SLOTS, mealSlotSchema, type MealSlot } from '../diary/mealSlot';
-import { SERVING_STEP } from '../household/portions';
+import { roundServings, SERVING_STEP } from '../household/portions';
 
 export const MAX_SERVINGS = 8;
 export const MAX_NOTE_LENGTH = 200;
@@ -89,4 +89,9 @@ export function listLeftoverMeals(meal: PlannedMeal, meals: readonly PlannedMeal
 /** The recipe and the portion of a meal are final once it is logged or its date has passed. */
 export function isMealEditable(meal: PlannedMeal, today: LocalDate): boolean {
   return meal.date >= today && meal.loggedEntryId === undefined;
+}
+
+/** Multiplies the user's portion by `factor`, within the range and the step of servingsSchema. */
+export function scaleMealServings(meal: PlannedMeal, factor: number): PlannedMeal {
+  return { ...meal, servings: Math.min(MAX_SERVINGS, roundServings(meal.servings * factor)) };
 }

@@ -33,7 +33,7 @@ const selectWeekFastExclusions = lruMemoize(
   { resultEqualityCheck: shallowEqual },
 );
 
-export const selectPriceList = createSelector(
+const selectPriceList = createSelector(
   [(state: RootState) => selectProfile(state).currency, selectPriceOverrides],
   (currency, overrides): PriceList => ({ currency, overrides }),
 );

@@ -1,10 +1,13 @@
 import { buildItem, TODAY, YESTERDAY } from '../../../dev/sampleData/builders';
 import { openTestStore } from '../../../test/support/openTestStore';
 import { buildPlannedMeal, PLAN_WEEK_START } from '../../../test/support/planBuilders';
+import { listPortions } from '../../domain/household/portions';
 import { buildEmptyItem } from '../../domain/shopping/shoppingItem';
 import { appForegrounded, clockTicked } from '../device/deviceSlice';
 import { logFood, saveDiaryRecord } from '../diary/diaryThunks';
 import { removeFoodEntries, updateFoodEntry } from '../diary/entryThunks';
+import { selectPortionFactors } from '../household/householdSelectors';
+import { updateTargets } from '../profile/profileThunks';
 import { selectSavedItems } from '../shopping/shoppingSlice';
 
 import { selectPlannedMeal, selectPlannedMeals, selectTemplates } from './planSlice';
@@ -102,4 +105,17 @@ describe('pruning', () => {
 
     expect(store.getState().plan).toBe(plan);
   });
+});
+
+test("a lower calorie target reduces the user's planned portion and not a member's", async () => {
+  const { store } = await openTestStore({
+    profile: { householdSize: 2 },
+    targets: { kcal: 2000 },
+    slices: { plan: { meals: [{ ...meal, servings: 1 }] } },
+  });
+
+  store.dispatch(updateTargets({ kcal: 1500 }));
+
+  const { servings } = selectPlannedMeal(store.getState(), meal.id);
+  expect(listPortions(servings, selectPortionFactors(store.getState()))).toEqual([0.75, 1]);
 });

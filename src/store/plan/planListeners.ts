@@ -2,10 +2,11 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { appForegrounded, dateChanged, selectToday } from '../device/deviceSlice';
 import { recordRemoved, recordSaved } from '../diary/diarySlice';
+import { selectTargetsOnDate, targetsChanged } from '../profile/profileSlice';
 import type { RootState } from '../rootReducer';
 import type { AppStartListening } from '../storeTypes';
 
-import { loggedEntryChanged, pastWeeksPruned } from './planSlice';
+import { loggedEntryChanged, pastWeeksPruned, servingsScaled } from './planSlice';
 
 /** Searches every loaded month, because the user can move an entry to another date. */
 function findLoggedEntryId(state: RootState, mealId: string): string | undefined {
@@ -20,6 +21,18 @@ export function addPlanListeners(startListening: AppStartListening): void {
     matcher: isAnyOf(appForegrounded, dateChanged),
     effect: (_action, listenerApi) => {
       listenerApi.dispatch(pastWeeksPruned({ today: selectToday(listenerApi.getState()) }));
+    },
+  });
+
+  // The members' portions derive from servings / target, so both must change by the same factor.
+  startListening({
+    actionCreator: targetsChanged,
+    effect: ({ payload: { startDate, targets } }, listenerApi) => {
+      const factor =
+        targets.kcal / selectTargetsOnDate(listenerApi.getOriginalState(), startDate).kcal;
+      if (factor !== 1) {
+        listenerApi.dispatch(servingsScaled({ today: startDate, factor }));
+      }
     },
   });
 

@@ -5,7 +5,11 @@ import { upsertById } from '../../domain/common/arrays';
 import type { LocalDate } from '../../domain/common/dates';
 import { applyMealChange, type MealChange } from '../../domain/plan/mealChange';
 import { getFirstRetainedDate } from '../../domain/plan/planDates';
-import { plannedMealSchema } from '../../domain/plan/plannedMeal';
+import {
+  isMealEditable,
+  plannedMealSchema,
+  scaleMealServings,
+} from '../../domain/plan/plannedMeal';
 import { prepTemplateSchema, type PrepTemplate } from '../../domain/plan/prepTemplate';
 import { listScheduledDates } from '../../domain/plan/templateSchedule';
 import type { FileFormat } from '../../storage/fileFormat';
@@ -38,6 +42,12 @@ export const planSlice = createSlice({
         meal.loggedEntryId = action.payload.entryId;
       }
     },
+    servingsScaled(state, action: PayloadAction<{ today: LocalDate; factor: number }>) {
+      const { today, factor } = action.payload;
+      state.meals = state.meals.map(meal =>
+        isMealEditable(meal, today) ? scaleMealServings(meal, factor) : meal,
+      );
+    },
     weekGenerated(state) {
       state.generationCount += 1;
     },
@@ -69,6 +79,7 @@ export const planSlice = createSlice({
 export const {
   mealsChanged,
   loggedEntryChanged,
+  servingsScaled,
   weekGenerated,
   templateSaved,
   templateRemoved,
