@@ -15,6 +15,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

@@ -1,11 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { BROWSER_OPTIONS, PHONE_VIEWPORT } from './e2e/support/browser';
-
-const STATIC_PREVIEW_PORT = 8791;
-
-/** Set PREVIEW_URL to use a running `npm run dev` instead of the static build in build/preview. */
-const previewUrl = process.env.PREVIEW_URL;
+import { BROWSER_OPTIONS, PHONE_VIEWPORT, STATIC_PREVIEW_URL } from './e2e/support/browser';
 
 export default defineConfig({
   outputDir: 'build/playwright',
@@ -15,7 +10,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: previewUrl ?? `http://127.0.0.1:${STATIC_PREVIEW_PORT}`,
+    // Set PREVIEW_URL to use a running `npm run dev` instead of the static build.
+    baseURL: process.env.PREVIEW_URL ?? STATIC_PREVIEW_URL,
     actionTimeout: 20_000,
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
@@ -25,12 +21,4 @@ export default defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts' },
   ],
-  webServer: previewUrl
-    ? []
-    : [
-        {
-          command: `sirv build/preview --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
-          port: STATIC_PREVIEW_PORT,
-        },
-      ],
 });

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { answerOnboarding } from './support/onboarding';
 import { clickButton, openPreview, reloadPreview } from './support/preview';
 
 /** An APP1 segment whose GPS directory states latitude 51° 30′ 0″ N. */
@@ -31,7 +32,11 @@ async function generatePhoto(page: Page) {
 }
 
 async function openCropStep(page: Page) {
-  await openPreview(page, { data: { profile: { allergies: ['peanut'] } } });
+  await openPreview(page, { data: {} });
+  return choosePhoto(page);
+}
+
+async function choosePhoto(page: Page) {
   await clickButton(page, 'Log food');
   await clickButton(page, 'Photo');
   await clickButton(page, 'Agree and continue');
@@ -106,10 +111,13 @@ test('the request for a geotagged photo has no EXIF', async ({ page }) => {
   expect(Buffer.from(await submitCrop(page), 'base64').includes('Exif')).toBe(false);
 });
 
-test('a photo that the emulator analysed is in the Log after Save and a reload', async ({
+test('after a fresh install, an analysed and saved photo is in the Log after a reload', async ({
   page,
 }) => {
-  await openCropStep(page);
+  await openPreview(page);
+  await answerOnboarding(page);
+  await clickButton(page, 'Start my first day');
+  await choosePhoto(page);
   await submitCrop(page);
   await clickButton(page, 'I understand');
   await clickButton(page, /^Save (to|as) /);

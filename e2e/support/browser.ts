@@ -3,6 +3,9 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+export const STATIC_PREVIEW_PORT = 8791;
+export const STATIC_PREVIEW_URL = `http://127.0.0.1:${STATIC_PREVIEW_PORT}`;
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 

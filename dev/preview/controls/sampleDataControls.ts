@@ -29,7 +29,7 @@ export function createSampleDataControls(services: BrowserServices): DevControl[
       options: {
         'Fresh install': () => replaceData(),
         'New profile': () => replaceData(() => ({})),
-        Athlete: () => replaceData(today => buildAthleteData(today, 60)),
+        'One month': () => replaceData(today => buildAthleteData(today, 31)),
         'Family of five': () => replaceData(buildFamilyData),
         'Ten years': () => replaceData(today => buildAthleteData(today, TEN_YEARS_IN_DAYS)),
       },

@@ -1,10 +1,13 @@
-// Usage: withEmulators.ts COMMAND.
-// Runs COMMAND while the Auth and Functions emulators and the stand-in model server run.
+// Usage: withServers.ts COMMAND.
+// Runs COMMAND while the Auth and Functions emulators, the stand-in model and a static preview run.
 import { concurrently } from 'concurrently';
+
+import { STATIC_PREVIEW_PORT } from '../e2e/support/browser';
 
 import { runCommand } from './runCommand';
 import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './toolEnvironment';
 
+runCommand('npm run --silent preview:build');
 runCommand('npm run --silent catalog:sample');
 runCommand('npm run --silent functions:build:dev');
 
@@ -16,6 +19,7 @@ const { result } = concurrently(
       env: { ...EMULATOR_ENVIRONMENT, MODEL_BASE_URL: '' },
     },
     { command: 'tsx dev/modelServer/main.ts' },
+    { command: `sirv build/preview --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}` },
   ],
   { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'command-0' },
 );
