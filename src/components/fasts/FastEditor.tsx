@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SummaryCard } from '../common/Card';
 import { FormTextField } from '../common/FormTextField';
+import { HaloIllustration } from '../common/HaloIllustration';
 import { Row } from '../common/Layout';
 import { ScrollScreen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -15,7 +16,6 @@ import { Section } from '../common/Section';
 import { FAST_TILES } from './fastAppearance';
 import { AbstinenceFields, ExclusionFields } from './FastRuleFields';
 import { FastScheduleFields } from './FastScheduleFields';
-import { HaloIllustration } from './HaloIllustration';
 
 interface FastEditorProps {
   kind: FastKind;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Fast } from '../../domain/fasts/fast';
 import type { FastSummary } from '../../hooks/fasts/useFastSummary';
 import { AppText } from '../common/AppText';
+import { HaloIllustration } from '../common/HaloIllustration';
 import { Illustration } from '../common/Illustration';
 import { Column } from '../common/Layout';
 import { ProgressRing } from '../common/ProgressRing';
@@ -11,7 +12,6 @@ import { ProgressRing } from '../common/ProgressRing';
 import { FAST_TILES } from './fastAppearance';
 import { FastDayGrid } from './FastDayGrid';
 import { FastHeroCard } from './FastHeroCard';
-import { HaloIllustration } from './HaloIllustration';
 
 interface FastStatusCardProps {
   fast: Fast;

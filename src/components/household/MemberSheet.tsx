@@ -17,12 +17,11 @@ import { useToast } from '../../hooks/useToast';
 import { removeMember, restoreMember, saveMember } from '../../store/household/householdThunks';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { ChipField } from '../common/ChipField';
 import { FieldLabel } from '../common/FieldLabel';
 import { FormTextField } from '../common/FormTextField';
 import { Column } from '../common/Layout';
 import { AllergyPicker } from '../profile/AllergyPicker';
-
-import { ChipField } from './ChipField';
 
 interface MemberSheetProps {
   /** A member without a name is new. */

@@ -5,8 +5,8 @@ import { isMealEditable, type PlannedMeal } from '../../domain/plan/plannedMeal'
 import { useMealPicker } from '../../hooks/plan/useMealPicker';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/device/deviceSlice';
+import { ActionButtonRow } from '../common/ActionButtonRow';
 
-import { ActionButtonRow } from './ActionButtonRow';
 import { MoveMealSheet } from './MoveMealSheet';
 import { NoteSheet } from './NoteSheet';
 

@@ -8,8 +8,8 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useNavigator } from '../../hooks/useNavigator';
 import { selectDayMeals } from '../../store/plan/mealSelectors';
 import { selectWeekMeals } from '../../store/plan/planContextSelectors';
+import { ActionButtonRow } from '../common/ActionButtonRow';
 
-import { ActionButtonRow } from './ActionButtonRow';
 import { SendPlanSheet } from './SendPlanSheet';
 
 export function PlanActions({ onAdd }: { onAdd: (location: MealLocation) => void }): ReactElement {

@@ -7,6 +7,7 @@ import { usePlanText } from '../../hooks/plan/usePlanText';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { selectProfile } from '../../store/profile/profileSlice';
+import { ActionButtonRow } from '../common/ActionButtonRow';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -17,8 +18,6 @@ import { Column } from '../common/Layout';
 import { LinkRow } from '../common/LinkRow';
 import { ListCard } from '../common/ListCard';
 import { PlanEmailSheet } from '../settings/PlanEmailSheet';
-
-import { ActionButtonRow } from './ActionButtonRow';
 
 interface SendPlanSheetProps {
   weekStart: LocalDate;

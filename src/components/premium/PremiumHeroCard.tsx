@@ -9,9 +9,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { SummaryCard } from '../common/Card';
+import { HaloIllustration } from '../common/HaloIllustration';
 import { Illustration } from '../common/Illustration';
 import { Column, Row } from '../common/Layout';
-import { HaloIllustration } from '../fasts/HaloIllustration';
 
 import { AllowanceComparison } from './AllowanceComparison';
 

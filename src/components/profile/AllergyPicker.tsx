@@ -16,7 +16,7 @@ import { Chip } from '../common/Chip';
 import { Column, Row } from '../common/Layout';
 import { TextField } from '../common/TextField';
 
-export const ALLERGEN_ILLUSTRATIONS: Record<AllergenId, IllustrationName> = {
+const ALLERGEN_ILLUSTRATIONS: Record<AllergenId, IllustrationName> = {
   milk: 'glass-of-milk',
   peanut: 'peanuts',
   tree_nuts: 'chestnut',

@@ -9,10 +9,10 @@ import { useRecipeChoices, type RecipeChoiceRequest } from '../../hooks/recipes/
 import { useTheme } from '../../hooks/useTheme';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { CardSectionList } from '../common/CardSectionList';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
 import { FoodSearchField } from '../food/FoodSearchField';
-import { CardSectionList } from '../plan/CardSectionList';
 
 import { RecipeChoiceRow } from './RecipeChoiceRow';
 import { RecipePreview } from './RecipePreview';

@@ -6,8 +6,8 @@ import { isItemObtained } from '../../domain/shopping/shoppingItem';
 import type { ShoppingList, ShoppingRow } from '../../domain/shopping/shoppingList';
 import { useNavigator } from '../../hooks/useNavigator';
 import { Button } from '../common/Button';
+import { CardSectionList } from '../common/CardSectionList';
 import { EmptyState } from '../common/EmptyState';
-import { CardSectionList } from '../plan/CardSectionList';
 
 import { PriceNote } from './PriceNote';
 import { ShoppingItemRow } from './ShoppingItemRow';

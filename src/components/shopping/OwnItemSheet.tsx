@@ -17,9 +17,9 @@ import { useToast } from '../../hooks/useToast';
 import { itemRemoved, itemSaved } from '../../store/shopping/shoppingSlice';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { ChipField } from '../common/ChipField';
 import { FormTextField } from '../common/FormTextField';
 import { Row } from '../common/Layout';
-import { ChipField } from '../household/ChipField';
 
 interface OwnItemSheetProps {
   /** An item without a name is new. */

@@ -13,13 +13,13 @@ import { useNavigator } from '../../hooks/useNavigator';
 import { selectToday } from '../../store/device/deviceSlice';
 import { selectTemplateItems } from '../../store/plan/mealSelectors';
 import { applyTemplate } from '../../store/plan/templateThunks';
+import { ActionButtonRow } from '../common/ActionButtonRow';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { FoodTile } from '../food/FoodTile';
-import { ActionButtonRow } from '../plan/ActionButtonRow';
 import { RestrictionLabels } from '../recipes/RestrictionLabels';
 
 import { ScheduleSheet } from './ScheduleSheet';

@@ -1,6 +1,7 @@
 import { getDayPeriod, type DayPeriod } from '../common/dayPeriod';
 import { clampNumber, sumBy } from '../common/math';
 import { filterSavedEntries, sumSavedNutrients } from '../diary/diaryDay';
+import { RECOMMENDED_SLEEP_MINUTES } from '../diary/records';
 import type { Workout } from '../diary/records';
 import { KCAL_PER_GRAM, MIN_SUGGESTED_KCAL } from '../targets/macroTargets';
 
@@ -30,8 +31,6 @@ const MODERATE_MINUTE_FACTORS: Record<Workout['intensity'], number> = {
 };
 const HARD_DAY_MODERATE_MINUTES = 60;
 
-/** Adults need at least 7 hours (AASM and Sleep Research Society consensus, 2015). */
-const SUFFICIENT_SLEEP_MINUTES = 420;
 const SHORT_SLEEP_MINUTES = 360;
 
 type EnergyStatus = 'unlogged' | 'low' | 'under' | 'met' | 'over';
@@ -118,7 +117,7 @@ export function assessDay(day: CoachingDay, figures: CoachingFigures): DayAssess
     wasHardDayYesterday: isHardDay(yesterday.workouts),
     hasShortSleep: sleepMinutes > 0 && sleepMinutes < SHORT_SLEEP_MINUTES,
     hasSleptWell:
-      sleepMinutes >= SUFFICIENT_SLEEP_MINUTES &&
+      sleepMinutes >= RECOMMENDED_SLEEP_MINUTES &&
       today.sleep.every(entry => entry.quality !== 'poor'),
   };
 }

@@ -5,11 +5,11 @@ export const unitSystemSchema = z.enum(UNIT_SYSTEMS);
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 
 // Exact definitions of the US customary units.
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 export const GRAMS_PER_OZ = 28.349523125;
 export const ML_PER_FL_OZ = 29.5735295625;
-export const CM_PER_INCH = 2.54;
-export const INCHES_PER_FOOT = 12;
+const CM_PER_INCH = 2.54;
+const INCHES_PER_FOOT = 12;
 
 export const KJ_PER_KCAL = 4.184;
 export const MINOR_UNITS_PER_MAJOR = 100;

@@ -5,6 +5,9 @@ import { localDateSchema } from '../common/dates';
 export const WORKOUT_INTENSITIES = ['low', 'medium', 'high'] as const;
 export const SLEEP_QUALITIES = ['poor', 'fair', 'good'] as const;
 
+/** The American Academy of Sleep Medicine's minimum for adults. */
+export const RECOMMENDED_SLEEP_MINUTES = 420;
+
 const recordSchema = z.object({ id: z.string(), date: localDateSchema });
 
 export const waterEntrySchema = recordSchema.extend({

@@ -1,8 +1,8 @@
 import { roundToStep } from '../common/math';
+import { RECOMMENDED_SLEEP_MINUTES } from '../diary/records';
 
 import type { LoggedDay } from './completeDays';
 import type { DaySummary, Metric } from './daySummary';
-import { RECOMMENDED_SLEEP_MINUTES } from './metricSeries';
 import { calculateMean } from './statistics';
 
 export const COMPARISON_DAY_COUNT = 28;

@@ -1,12 +1,10 @@
 import { groupBy } from '../common/arrays';
 import { getMonthKey, type LocalDate } from '../common/dates';
 import { sumBy } from '../common/math';
+import { RECOMMENDED_SLEEP_MINUTES } from '../diary/records';
 
 import type { DaySummary, Metric } from './daySummary';
 import type { PeriodKind } from './period';
-
-/** The minimum for adults of the American Academy of Sleep Medicine (Watson et al., 2015). */
-export const RECOMMENDED_SLEEP_MINUTES = 420;
 
 export interface MetricValue {
   /** The mean of the logged days, or their total for training. Undefined is a gap. */

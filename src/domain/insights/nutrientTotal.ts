@@ -1,9 +1,4 @@
-import {
-  MICRO_KEYS,
-  type MicroKey,
-  type NutrientKey,
-  type Nutrients,
-} from '../nutrition/nutrients';
+import { isLabelNutrientKey, type NutrientKey, type Nutrients } from '../nutrition/nutrients';
 
 /** A total is reliable when the nutrient is known for at least this share of the calories. */
 export const MIN_COVERAGE_RATIO = 0.7;
@@ -17,12 +12,6 @@ export interface NutrientTotal {
   coverageRatio: number;
 }
 
-const MICRO_KEY_SET: ReadonlySet<NutrientKey> = new Set(MICRO_KEYS);
-
-function isMicroKey(key: NutrientKey): key is MicroKey {
-  return MICRO_KEY_SET.has(key);
-}
-
 export function calculateNutrientTotal(
   foods: readonly Nutrients[],
   key: NutrientKey,
@@ -31,9 +20,9 @@ export function calculateNutrientTotal(
   let knownKcal = 0;
   let unknownKcal = 0;
   // The loop runs about 75,000 times for a year, so it avoids a call of getNutrientAmount.
-  const isMicro = isMicroKey(key);
+  const isLabelKey = isLabelNutrientKey(key);
   for (const food of foods) {
-    const foodAmount = isMicro ? food.micros[key] : food[key];
+    const foodAmount = isLabelKey ? food[key] : food.micros[key];
     if (foodAmount === undefined) {
       unknownKcal += food.kcal;
     } else {

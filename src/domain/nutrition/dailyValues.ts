@@ -1,7 +1,7 @@
 import { getNutrientAmount, type NutrientKey, type Nutrients } from './nutrients';
 
 /** FDA Daily Values for adults. Total sugar has no Daily Value. */
-export const DAILY_VALUES: Record<Exclude<NutrientKey, 'sugarG'>, number> = {
+const DAILY_VALUES: Record<Exclude<NutrientKey, 'sugarG'>, number> = {
   proteinG: 50,
   carbsG: 275,
   fatG: 78,

@@ -46,7 +46,7 @@ export type Nutrients = z.infer<typeof nutrientsSchema>;
 
 const LABEL_NUTRIENT_KEY_SET: ReadonlySet<NutrientKey> = new Set(LABEL_NUTRIENT_KEYS);
 
-function isLabelNutrientKey(key: NutrientKey): key is LabelNutrientKey {
+export function isLabelNutrientKey(key: NutrientKey): key is LabelNutrientKey {
   return LABEL_NUTRIENT_KEY_SET.has(key);
 }
 

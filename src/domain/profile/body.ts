@@ -17,11 +17,11 @@ export function calculateAgeYears(birthYear: number | undefined, today: LocalDat
 }
 
 /** The birthday is not stored, so a user who turns 18 during this year can still be 17. */
-export function isMinor({ birthYear }: BodyMeasurements, today: LocalDate): boolean {
+function isMinor({ birthYear }: BodyMeasurements, today: LocalDate): boolean {
   return calculateAgeYears(birthYear, today) <= ADULT_AGE_YEARS;
 }
 
-export function isUnderweight({ weightKg, heightCm }: BodyMeasurements): boolean {
+function isUnderweight({ weightKg, heightCm }: BodyMeasurements): boolean {
   return weightKg / (heightCm / CM_PER_METRE) ** 2 < UNDERWEIGHT_BMI;
 }
 

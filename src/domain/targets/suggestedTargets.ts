@@ -44,7 +44,7 @@ export function estimateMaintenanceKcal(input: TargetInput, today: LocalDate): n
 }
 
 /** Returns the ratio of the calorie target to maintenance calories for the goals in `input`. */
-export function getGoalEnergyFactor(input: TargetInput, today: LocalDate): number {
+function getGoalEnergyFactor(input: TargetInput, today: LocalDate): number {
   const isLosingFat = input.goals.includes('lose_fat');
   const isGainingMuscle = input.goals.includes('gain_muscle');
   if (isLosingFat && !isGainingMuscle) {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HaloIllustration } from '../../components/common/HaloIllustration';
 import { ScrollScreen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { CompletedFastList } from '../../components/fasts/CompletedFastList';
 import { FastCard } from '../../components/fasts/FastCard';
 import { FastHeroCard } from '../../components/fasts/FastHeroCard';
 import { FastKindList } from '../../components/fasts/FastKindList';
-import { HaloIllustration } from '../../components/fasts/HaloIllustration';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentFasts } from '../../store/fasts/fastSelectors';
 

@@ -17,7 +17,7 @@ import {
 } from './tarArchive';
 
 /** react-native-fs takes a 32-bit signed read offset on Android. */
-export const MAX_BACKUP_BYTES = 2 ** 31 - 1;
+const MAX_BACKUP_BYTES = 2 ** 31 - 1;
 /** One entry is held in memory at a time. */
 const MAX_ENTRY_BYTES = 64 * 2 ** 20;
 /** The checksum entry and the end-of-archive blocks. */

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { ListCardItem } from '../common/ListCard';
-import { SCREEN_SCROLL_PROPS } from '../common/Screen';
-import { Section } from '../common/Section';
+
+import { ListCardItem } from './ListCard';
+import { SCREEN_SCROLL_PROPS } from './Screen';
+import { Section } from './Section';
 
 /** Fills a tall phone, with section headers and footers counted as rows. */
 const INITIAL_ROW_COUNT = 16;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
-import { FieldLabel } from '../common/FieldLabel';
-import { Column, Row } from '../common/Layout';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { FieldLabel } from './FieldLabel';
+import { Column, Row } from './Layout';
 
 interface ChipFieldProps<Value> {
   label: string;

@@ -4,8 +4,9 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import type { IllustrationName } from '../../data/illustrationNames';
 import { useTheme } from '../../hooks/useTheme';
-import { Illustration } from '../common/Illustration';
-import { Column } from '../common/Layout';
+
+import { Illustration } from './Illustration';
+import { Column } from './Layout';
 
 const VIEW_BOX_SIZE = 124;
 const CENTRE = VIEW_BOX_SIZE / 2;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps } from '../common/Button';
-import { Row } from '../common/Layout';
+import { Button, type ButtonProps } from './Button';
+import { Row } from './Layout';
 
 /** Small outline buttons that share the width. An action that is `false` is omitted. */
 export function ActionButtonRow({
