@@ -46,6 +46,19 @@ test('a long press reveals the actions of a row', async ({ page }) => {
   await expect(page.getByText('Deleted White rice')).toBeVisible();
 });
 
+test('a swipe closes the row that was open', async ({ page }) => {
+  const foods = [buildEntry(), buildEntry({ name: 'Soup' })];
+  await openPreview(page, { data: { diary: { foods } } });
+  await clickControl(page, 'tab', 'Log');
+  await swipeElement(getEntryRow(page), -SWIPE_DISTANCE);
+
+  await swipeElement(page.getByRole('button', { name: /^Soup/ }), -SWIPE_DISTANCE);
+
+  await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(1);
+  await clickButton(page, 'Delete');
+  await expect(page.getByText('Deleted Soup')).toBeVisible();
+});
+
 test('a swipe to the right on the week strip selects the previous week', async ({ page }) => {
   await openLogTab(page);
 

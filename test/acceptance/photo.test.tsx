@@ -102,6 +102,33 @@ test('check 9: an offline photo is pending and is analysed on reconnect without 
   expect(selectFoodEntries(store.getState(), TODAY)).toMatchObject([{ status: 'analysed' }]);
 });
 
+test('the picked original is kept during the crop and deleted after it', async () => {
+  const { services } = await openCapture();
+  services.photoPicker.deletePickedPhotos.mockClear();
+  await pressButton('Take a photo');
+  expect(services.photoPicker.deletePickedPhotos).not.toHaveBeenCalled();
+
+  await pressButton('Analyse');
+
+  expect(services.photoPicker.deletePickedPhotos).toHaveBeenCalled();
+});
+
+test('the picked originals of an earlier process are deleted at launch', async () => {
+  const { services } = await renderApp();
+
+  expect(services.photoPicker.deletePickedPhotos).toHaveBeenCalledTimes(1);
+});
+
+test('a failed analysis offers Manual entry', async () => {
+  const { services } = await openCapture();
+  services.backend.setResponder('analyseMeal', () => new Response('', { status: 503 }));
+  await submitPhoto();
+
+  await pressButton('Enter it manually');
+
+  expect(getCurrentRouteName()).toBe('ManualEntry');
+});
+
 test('declining consent closes the flow without a request', async () => {
   const { services } = await openCapture(WITHOUT_CONSENT);
 

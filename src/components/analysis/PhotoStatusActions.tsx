@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodEntry } from '../../domain/diary/foodEntry';
-import { useDeleteRecord } from '../../hooks/diary/useDeleteRecord';
+import { useReplacePhoto } from '../../hooks/analysis/useReplacePhoto';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useNavigator } from '../../hooks/useNavigator';
 import type { PhotoStatus } from '../../store/analysis/analysisSelectors';
@@ -23,12 +23,7 @@ export function PhotoStatusActions({
   const { t } = useTranslation(['analysis', 'common']);
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const deleteRecord = useDeleteRecord();
-
-  function replacePhoto(): Promise<void> {
-    navigator.replace('PhotoCapture', { date: entry.date, slot: entry.slot });
-    return deleteRecord({ collection: 'foods', record: entry }, t('capture.title'));
-  }
+  const replacePhoto = useReplacePhoto(entry);
 
   if (entry.status === 'failed') {
     return (
@@ -38,7 +33,7 @@ export function PhotoStatusActions({
           variant="secondary"
           icon="camera"
           label={t('actions.newPhoto')}
-          onPress={replacePhoto}
+          onPress={() => replacePhoto('PhotoCapture')}
         />
         <Button
           fill

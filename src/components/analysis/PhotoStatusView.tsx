@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
+import { useReplacePhoto } from '../../hooks/analysis/useReplacePhoto';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isAnalysisLimit, type PhotoStatus } from '../../store/analysis/analysisSelectors';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { ScrollScreen } from '../common/Screen';
 import { SkeletonList } from '../common/Skeleton';
@@ -26,6 +28,7 @@ interface PhotoStatusViewProps {
 /** A photo without an estimate. Mounting it with a limit as `status` opens the limit sheet. */
 export function PhotoStatusView({ entry, status }: PhotoStatusViewProps): ReactElement {
   const { t } = useTranslation('analysis');
+  const replacePhoto = useReplacePhoto(entry);
   const [isSheetOpen, setIsSheetOpen] = useState(isAnalysisLimit(status));
   const closeSheet = (): void => setIsSheetOpen(false);
   const title = t(`status.${status}.title`);
@@ -56,6 +59,13 @@ export function PhotoStatusView({ entry, status }: PhotoStatusViewProps): ReactE
         <AppText tone="textMuted" align="center">
           {t(`status.${status}.message`)}
         </AppText>
+        {entry.status === 'failed' && (
+          <Button
+            variant="text"
+            label={t('actions.enterManually')}
+            onPress={() => replacePhoto('ManualEntry')}
+          />
+        )}
       </Column>
       {status === 'analysing' && <SkeletonList rowCount={4} />}
       {isSheetOpen && <BlockerSheet entry={entry} onConsent={closeSheet} onClose={closeSheet} />}

@@ -14,13 +14,13 @@ interface ResultHeaderProps {
 
 /** For an unsaved entry, Close also closes the Log food sheet below, and Delete is offered. */
 export function ResultHeader({ entry, onBeforeDelete }: ResultHeaderProps): ReactElement {
-  const { t } = useTranslation('analysis');
+  const { t } = useTranslation(['analysis', 'diary']);
   const navigator = useNavigator();
   const deleteRecord = useDeleteRecord();
 
   async function deleteEntry(record: FoodEntry): Promise<void> {
     onBeforeDelete?.();
-    await deleteRecord({ collection: 'foods', record }, t('capture.title'));
+    await deleteRecord({ collection: 'foods', record }, t('diary:record.photo'));
     navigator.popToTop();
   }
 

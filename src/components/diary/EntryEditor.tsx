@@ -18,7 +18,7 @@ import { FastConflictNotice } from '../fasts/FastConflictNotice';
 import { EditableItemList } from '../food/EditableItemList';
 import { EntryThumbnail } from '../nutrition/EntryThumbnail';
 import { MealSummaryCard } from '../nutrition/MealSummaryCard';
-import { NutrientTable } from '../nutrition/NutrientTable';
+import { NutrientSection } from '../nutrition/NutrientSection';
 
 import { EntryLocationSection } from './EntryLocationSection';
 import { EntryPhotoCard } from './EntryPhotoCard';
@@ -79,9 +79,7 @@ export function EntryEditor({ entry }: { entry: FoodEntry }): ReactElement {
         />
       )}
       <MealAssessment items={items} date={date} slot={slot} entryId={entry.id} />
-      <Section title={t('day.nutrients')}>
-        <NutrientTable items={items} />
-      </Section>
+      <NutrientSection items={items} />
       {discardDialog}
     </ScrollScreen>
   );

@@ -7,8 +7,6 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import type { DiaryLoadState } from '../../hooks/useDiaryDates';
 import { useNavigator } from '../../hooks/useNavigator';
 import { selectFoodEntries } from '../../store/diary/diarySelectors';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SkeletonList } from '../common/Skeleton';
@@ -18,7 +16,9 @@ import { WaterSection } from '../water/WaterSection';
 
 import { CopyDayButton } from './CopyDayButton';
 import { DayTotalCard } from './DayTotalCard';
+import { DiaryLoadError } from './DiaryLoadError';
 import { MealSection } from './MealSection';
+import { SwipeableGroup } from './SwipeableGroup';
 
 interface LoggedDayProps {
   date: LocalDate;
@@ -27,7 +27,7 @@ interface LoggedDayProps {
 
 /** The records of today or of a past date. */
 export function LoggedDay({ date, loadState }: LoggedDayProps): ReactElement {
-  const { t } = useTranslation(['diary', 'common']);
+  const { t } = useTranslation('diary');
   const navigator = useNavigator();
   const hasFood = useAppSelector(state => selectFoodEntries(state, date).length > 0);
 
@@ -35,19 +35,10 @@ export function LoggedDay({ date, loadState }: LoggedDayProps): ReactElement {
     return <SkeletonList rowCount={5} />;
   }
   if (loadState.status === 'failed') {
-    return (
-      <EmptyState
-        illustration="warning"
-        tint="warning"
-        title={t('day.failedTitle')}
-        message={t('day.failedMessage')}
-      >
-        <Button label={t('common:actions.retry')} onPress={loadState.retry} />
-      </EmptyState>
-    );
+    return <DiaryLoadError onRetry={loadState.retry} />;
   }
   return (
-    <>
+    <SwipeableGroup>
       <DayTotalCard
         date={date}
         action={{
@@ -70,6 +61,6 @@ export function LoggedDay({ date, loadState }: LoggedDayProps): ReactElement {
       <CopyDayButton key={date} date={date} />
       <WaterSection date={date} />
       <TrainingSection date={date} />
-    </>
+    </SwipeableGroup>
   );
 }

@@ -1,21 +1,19 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
-import { Touchable, type TouchableProps } from '../common/Touchable';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { TouchableProps } from '../common/Touchable';
 
-const ROW_ACTIONS = [
-  { name: 'edit', icon: 'pencil', background: 'neutralFill' },
-  { name: 'delete', icon: 'trash-can-outline', background: 'dangerFill' },
-] as const;
+import { RowOpeningContext } from './SwipeableGroup';
+import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
+
+/** The width of a row's leading tile and its gap. A further swipe clips the row, so its title stays visible. */
+const MAX_CONTENT_OFFSET = 56;
 
 type RowProps = Pick<
   TouchableProps,
@@ -33,19 +31,28 @@ interface SwipeableRowProps {
 export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const reportOpening = useContext(RowOpeningContext);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openingGesture, setOpeningGesture] = useState<'swipe' | 'longPress'>();
   const isOpen = openingGesture !== undefined;
   const deleteRow = useAsyncAction(onDelete);
+  const closeRow = useCallback(() => swipeableRef.current?.close(), []);
+  const revealedWidth = useSharedValue(0);
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.max(0, revealedWidth.get() - MAX_CONTENT_OFFSET) }],
+  }));
 
   useEffect(() => {
+    if (openingGesture !== undefined) {
+      reportOpening?.(closeRow);
+    }
     if (openingGesture === 'longPress') {
       swipeableRef.current?.openRight();
     }
-  }, [openingGesture]);
+  }, [openingGesture, reportOpening, closeRow]);
 
   function runAction(actionName: string): void {
+    closeRow();
     if (actionName === 'delete') {
       deleteRow();
     } else {
@@ -53,58 +60,38 @@ export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps):
     }
   }
 
-  function renderActions(): ReactElement {
-    return (
-      <Row aria-hidden={!isOpen} align="stretch">
-        {ROW_ACTIONS.map(({ name, icon, background }) => (
-          <Touchable
-            key={name}
-            aria-label={t(`actions.${name}`)}
-            style={[styles.action, { backgroundColor: colors[background] }]}
-            onPress={() => {
-              swipeableRef.current?.close();
-              runAction(name);
-            }}
-          >
-            <Icon name={icon} size={20} tone="onFill" />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              tone="onFill"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {t(`actions.${name}`)}
-            </AppText>
-          </Touchable>
-        ))}
-      </Row>
-    );
-  }
-
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      childrenContainerStyle={styles.content}
-      renderRightActions={renderActions}
+      childrenContainerStyle={styles.row}
+      renderRightActions={(_progress, translation) => (
+        <SwipeActions
+          isOpen={isOpen}
+          translation={translation}
+          revealedWidth={revealedWidth}
+          onAction={runAction}
+        />
+      )}
       onSwipeableOpenStartDrag={() => setOpeningGesture('swipe')}
       onSwipeableClose={() => setOpeningGesture(undefined)}
     >
-      {children({
-        // The release that ends a swipe is not a press.
-        onPress: () => !isOpen && onEdit(),
-        onLongPress: () => setOpeningGesture('longPress'),
-        accessibilityActions: ROW_ACTIONS.map(({ name }) => ({
-          name,
-          label: t(`actions.${name}`),
-        })),
-        onAccessibilityAction: event => runAction(event.nativeEvent.actionName),
-      })}
+      <Animated.View style={contentStyle}>
+        {children({
+          // The release that ends a swipe is not a press.
+          onPress: () => !isOpen && onEdit(),
+          onLongPress: () => setOpeningGesture('longPress'),
+          accessibilityActions: ROW_ACTIONS.map(({ name }) => ({
+            name,
+            label: t(`actions.${name}`),
+          })),
+          onAccessibilityAction: event => runAction(event.nativeEvent.actionName),
+        })}
+      </Animated.View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  content: { backgroundColor: colors.card },
-  action: { width: 70, alignItems: 'center', justifyContent: 'center' },
+  row: { overflow: 'hidden', backgroundColor: colors.card },
 }));

@@ -43,7 +43,7 @@ export function ExpenditureRequirements({
   }
 
   return (
-    <>
+    <Column gap="md">
       <EmptyState
         illustration="hourglass-not-done"
         tint="warning"
@@ -82,6 +82,6 @@ export function ExpenditureRequirements({
       {isWeightSheetOpen && (
         <WeightSheet date={today} onClose={() => setIsWeightSheetOpen(false)} />
       )}
-    </>
+    </Column>
   );
 }

@@ -5,10 +5,14 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { MACRO_COLORS } from '../../constants/macroColors';
 import { MACRO_KEYS, type Nutrients } from '../../domain/nutrition/nutrients';
+import { useIsNarrowWindow } from '../../hooks/home/useIsNarrowWindow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { SummaryCard } from '../common/Card';
 import { Column, Row } from '../common/Layout';
+
+/** In a narrower window, the badges take the full width below `leading`. */
+const MIN_INLINE_BADGES_WINDOW_WIDTH = 375;
 
 interface MealSummaryCardProps {
   nutrients: Nutrients;
@@ -28,8 +32,14 @@ export function MealSummaryCard({
   const { t } = useTranslation();
   const { formatNumber, formatNutrient } = useFormatters();
   const hasMacros = MACRO_KEYS.some(key => nutrients[key] !== undefined);
+  const isNarrowWindow = useIsNarrowWindow(MIN_INLINE_BADGES_WINDOW_WIDTH);
+  const badges = Boolean(children) && (
+    <Row gap="xs" wrap style={styles.badges}>
+      {children}
+    </Row>
+  );
   return (
-    <SummaryCard style={Boolean(leading) && styles.withLeading}>
+    <SummaryCard gap="xs" style={Boolean(leading) && styles.withLeading}>
       <Row gap="md">
         {leading}
         <Column fill gap="xs">
@@ -58,13 +68,10 @@ export function MealSummaryCard({
                 </AppText>
               ))}
           </Row>
-          {Boolean(children) && (
-            <Row gap="xs" wrap style={styles.badges}>
-              {children}
-            </Row>
-          )}
+          {!isNarrowWindow && badges}
         </Column>
       </Row>
+      {isNarrowWindow && badges}
     </SummaryCard>
   );
 }

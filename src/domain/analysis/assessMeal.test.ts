@@ -16,6 +16,7 @@ function buildDay(consumedKcal = 0, overrides: Partial<DayContext> = {}): DayCon
     slot: 'lunch',
     slotKcal: 0,
     isFasting: false,
+    canRestrictEnergy: true,
     ...overrides,
   };
 }
@@ -131,4 +132,40 @@ test.each([
   [1450, { situation: 'dayComplete' }],
 ])('a fitting meal after %d kcal gives %j', (consumedKcal, expectedVerdict) => {
   expect(getVerdict({ day: buildDay(consumedKcal) })).toMatchObject(expectedVerdict);
+});
+
+test('states no protein gap when the protein of the earlier meals is unknown', () => {
+  const day = buildDay(0, { consumed: { kcal: 900, micros: {} } });
+
+  expect(getVerdict({ day }).situation).toBe('balanced');
+});
+
+describe('with a target of 900 kcal', () => {
+  const targets = { kcal: 900, proteinG: 70 };
+
+  test.each([300, 500])('600 kcal after %d kcal gives lowTarget', consumedKcal => {
+    expect(getVerdict({ day: buildDay(consumedKcal, { targets }) })).toEqual({
+      situation: 'lowTarget',
+      reference: 1200,
+    });
+  });
+
+  test('a first meal of 600 kcal is not halved', () => {
+    expect(getVerdict({ day: buildDay(0, { targets }) }).situation).toBe('proteinRemaining');
+  });
+});
+
+describe('without canRestrictEnergy', () => {
+  test('a meal that exceeds the remaining calories is not halved', () => {
+    expect(getVerdict({ day: buildDay(1700, { canRestrictEnergy: false }) })).toEqual({
+      situation: 'overTargetUnrestricted',
+      amount: 300,
+    });
+  });
+
+  test('a large snack is not halved', () => {
+    const day = buildDay(0, { slot: 'snack', canRestrictEnergy: false });
+
+    expect(getVerdict({ day }).situation).toBe('proteinRemaining');
+  });
 });

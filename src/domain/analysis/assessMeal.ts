@@ -5,6 +5,7 @@ import { GOALS, type Goal } from '../profile/profile';
 import {
   checkDayTarget,
   checkLargeMeal,
+  checkLowTarget,
   checkNutrientExcess,
   TARGET_TOLERANCE_RATIO,
 } from './excessRules';
@@ -66,6 +67,7 @@ function checkUnknownMacros({ items }: RuleInput): Verdict | undefined {
 const VERDICT_RULES = [
   checkAllergens,
   checkUnresolvedLines,
+  checkLowTarget,
   checkDayTarget,
   checkLargeMeal,
   checkNutrientExcess,
@@ -83,6 +85,10 @@ function describeGoodFit({ totals, day }: RuleInput): Verdict {
   const remainingKcal = day.targets.kcal - day.consumed.kcal - totals.kcal;
   if (remainingKcal <= day.targets.kcal * TARGET_TOLERANCE_RATIO) {
     return { situation: 'dayComplete' };
+  }
+  const isDayProteinUnknown = day.consumed.kcal > 0 && day.consumed.proteinG === undefined;
+  if (isDayProteinUnknown) {
+    return { situation: 'balanced' };
   }
   const change = day.targets.proteinG - (day.consumed.proteinG ?? 0) - (totals.proteinG ?? 0);
   return change >= MIN_REMAINING_PROTEIN_G

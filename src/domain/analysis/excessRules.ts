@@ -1,6 +1,7 @@
 import type { FoodItem } from '../food/foodItem';
 import { getNutrientAmount, type NutrientKey } from '../nutrition/nutrients';
 import type { Goal } from '../profile/profile';
+import { MIN_SUGGESTED_KCAL } from '../targets/macroTargets';
 
 import { findSideEffects } from './nutrientFindings';
 import type { RuleInput, Verdict } from './verdict';
@@ -36,6 +37,17 @@ function suggestHalving(
     .sort((first, second) => second.change - first.change)[0];
 }
 
+/** A target under MIN_SUGGESTED_KCAL is neither praised when it is met nor enforced when it is passed. */
+export function checkLowTarget({ totals, day }: RuleInput): Verdict | undefined {
+  if (!day || day.targets.kcal >= MIN_SUGGESTED_KCAL) {
+    return undefined;
+  }
+  const remainingKcal = day.targets.kcal - day.consumed.kcal - totals.kcal;
+  return remainingKcal <= day.targets.kcal * TARGET_TOLERANCE_RATIO
+    ? { situation: 'lowTarget', reference: MIN_SUGGESTED_KCAL }
+    : undefined;
+}
+
 export function checkDayTarget({ items, totals, day }: RuleInput): Verdict | undefined {
   if (!day) {
     return undefined;
@@ -44,12 +56,18 @@ export function checkDayTarget({ items, totals, day }: RuleInput): Verdict | und
   if (amount <= day.targets.kcal * TARGET_TOLERANCE_RATIO) {
     return undefined;
   }
+  if (!day.canRestrictEnergy) {
+    return { situation: 'overTargetUnrestricted', amount };
+  }
   return totals.kcal < MIN_REDUCIBLE_KCAL
     ? { situation: 'smallExtra', amount }
     : { situation: 'overTarget', amount, ...suggestHalving(items) };
 }
 
 export function checkLargeMeal({ items, totals, goal, day }: RuleInput): Verdict | undefined {
+  if (day && (!day.canRestrictEnergy || day.targets.kcal < MIN_SUGGESTED_KCAL)) {
+    return undefined;
+  }
   const maxShare = day?.slot === 'snack' ? MAX_SNACK_SHARE : MAX_MEAL_SHARES[goal];
   const reference = (day?.targets.kcal ?? REFERENCE_DAY_KCAL) * maxShare;
   return Math.round(totals.kcal) > Math.round(reference)

@@ -10,7 +10,9 @@ export const FIT_LEVELS = {
   possibleAllergen: 'check',
   unresolvedLine: 'incomplete',
   unknownMacros: 'incomplete',
+  lowTarget: 'caution',
   overTarget: 'over',
+  overTargetUnrestricted: 'over',
   smallExtra: 'over',
   largeMeal: 'partial',
   nutrientExcess: 'partial',
@@ -49,6 +51,8 @@ export interface DayContext {
   slotKcal: number;
   /** Suppresses every verdict that asks the user to eat more. */
   isFasting: boolean;
+  /** False suppresses every verdict that asks the user to eat fewer calories. */
+  canRestrictEnergy: boolean;
 }
 
 export interface MealInput {

@@ -30,6 +30,8 @@ export interface Strength {
 export type Suggestion =
   /** `amount` is the mean daily distance from the target, in the unit of `metric`. */
   | { topic: DeviationRule['topic']; metric: Metric; amount: number }
+  /** A day's calorie target was under `amount`. */
+  | { topic: 'lowTarget'; metric: 'kcal'; amount: number }
   /** `dayCount` days are unlogged or partly logged. */
   | { topic: 'logging'; dayCount: number }
   | { topic: 'insufficientData' | 'none' };
@@ -70,12 +72,13 @@ function findDeviation(week: WeekDays, rule: DeviationRule): Suggestion | undefi
     : undefined;
 }
 
-/** Eating less is suggested only with `canRestrictEnergy`, and never toward a very low target. */
+/** A target under MIN_SUGGESTED_KCAL takes precedence. Eating less requires `canRestrictEnergy`. */
 export function findSuggestion(week: WeekDays, canRestrictEnergy: boolean): Suggestion {
-  const canSuggestLess =
-    canRestrictEnergy && week.assessed.every(day => day.targets.kcal >= MIN_SUGGESTED_KCAL);
+  if (week.assessed.some(day => day.targets.kcal < MIN_SUGGESTED_KCAL)) {
+    return { topic: 'lowTarget', metric: 'kcal', amount: MIN_SUGGESTED_KCAL };
+  }
   const [deviation] = DEVIATION_RULES.filter(
-    rule => rule.topic !== 'highIntake' || canSuggestLess,
+    rule => rule.topic !== 'highIntake' || canRestrictEnergy,
   ).flatMap(rule => findDeviation(week, rule) ?? []);
   if (deviation) {
     return deviation;
@@ -97,7 +100,7 @@ export function findStrength(week: WeekDays, suggestion: Suggestion): Strength |
   if (recordedDayCount === 0) {
     return undefined;
   }
-  const isAboutCalories = suggestion.topic === 'lowIntake' || suggestion.topic === 'highIntake';
+  const isAboutCalories = 'metric' in suggestion && suggestion.metric === 'kcal';
   const excludedTopic = isAboutCalories ? 'calories' : suggestion.topic;
   const candidates: Strength[] = [
     { topic: 'calories', dayCount: week.assessed.filter(isOnCalorieTarget).length },

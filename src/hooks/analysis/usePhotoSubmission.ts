@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,6 +13,7 @@ import { useAppDispatch } from '../useAppStore';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useNavigator } from '../useNavigator';
+import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
 interface NoteValues {
@@ -31,6 +32,7 @@ export function usePhotoSubmission(target: LogTarget): PhotoSubmission {
   const { t } = useTranslation('analysis');
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
+  const { photoPicker } = useServices();
   const { showToast } = useToast();
   const [slot] = useMealSlot(target.slot);
   const { buildOptionalTextField } = useFieldSchemas();
@@ -39,6 +41,13 @@ export function usePhotoSubmission(target: LogTarget): PhotoSubmission {
     resolver: zodResolver(z.object({ note: buildOptionalTextField(MAX_PHOTO_NOTE_LENGTH) })),
   });
   const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+
+  useEffect(() => {
+    // The originals are uncropped and can carry a location, so none outlives the screen.
+    return () => {
+      photoPicker.deletePickedPhotos().catch(console.error);
+    };
+  }, [photoPicker]);
 
   async function storePhoto(
     sourceUri: string,

@@ -26,13 +26,26 @@ export function usePeriodFormatters(kind: PeriodKind): PeriodFormatters {
   const { formatDate } = useFormatters();
   const formatDayLabel = useDateLabel();
   const currentYear = parseLocalDate(useAppSelector(selectToday)).getFullYear();
+  function formatShortMonth(date: LocalDate): string {
+    return t('period.monthOfYear', {
+      month: formatDate(date, 'monthShort'),
+      year: parseLocalDate(date).getFullYear(),
+    });
+  }
+
   return {
     formatRange({ startDate, endDate }) {
+      if (kind === 'year') {
+        return t('period.range', {
+          start: formatShortMonth(startDate),
+          end: formatShortMonth(endDate),
+        });
+      }
       const isCurrentYear = parseLocalDate(endDate).getFullYear() === currentYear;
       const endDayStyle = isCurrentYear ? 'monthDay' : 'monthDayYear';
       return t('period.range', {
-        start: formatDate(startDate, kind === 'year' ? 'monthYear' : 'monthDay'),
-        end: formatDate(endDate, kind === 'year' ? 'monthYear' : endDayStyle),
+        start: formatDate(startDate, 'monthDay'),
+        end: formatDate(endDate, endDayStyle),
       });
     },
     formatAxisDate: date => formatDate(date, AXIS_DATE_STYLES[kind]),

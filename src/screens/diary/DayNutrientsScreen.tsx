@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollScreen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { DayTotalCard } from '../../components/diary/DayTotalCard';
-import { NutrientTable } from '../../components/nutrition/NutrientTable';
+import { NutrientSection } from '../../components/nutrition/NutrientSection';
 import { filterSavedEntries } from '../../domain/diary/diaryDay';
 import { useDateLabel } from '../../hooks/calendar/useDateLabel';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -28,7 +28,7 @@ export function DayNutrientsScreen(): ReactElement {
       {items.length > 0 ? (
         <>
           <DayTotalCard date={date} />
-          <NutrientTable items={items} />
+          <NutrientSection items={items} />
         </>
       ) : (
         <EmptyState

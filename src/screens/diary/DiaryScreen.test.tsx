@@ -136,6 +136,16 @@ describe('meals', () => {
     expect(selectFoodEntries(store.getState(), TODAY)).toEqual(diary.foods);
   });
 
+  test('restores a deleted entry at its previous index when Undo is pressed', async () => {
+    const foods = [buildEntry({ name: 'Soup' }), buildEntry(), buildEntry({ name: 'Apple' })];
+    const { store } = await openLogTab({ diary: { foods } });
+    await runScreenReaderAction(RICE_ROW, 'delete');
+
+    await pressButton('Undo');
+
+    expect(selectFoodEntries(store.getState(), TODAY)).toEqual(foods);
+  });
+
   test('saves a typed name together with an edited portion', async () => {
     const { store } = await openLogTab({ diary });
     await pressButton(RICE_ROW);

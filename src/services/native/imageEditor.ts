@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import {
   ImageManipulator,
   SaveFormat,
@@ -27,10 +28,12 @@ export function createNativeImageEditor(): ImageEditor {
     readSize: uri =>
       renderImage(ImageManipulator.manipulate(uri), ({ width, height }) => ({ width, height })),
     async cropToJpeg(uri, cropRect, outputSize) {
-      const { base64 } = await renderImage(
+      const { base64, uri: outputUri } = await renderImage(
         ImageManipulator.manipulate(uri).crop(cropRect).resize(outputSize),
         image => image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true }),
       );
+      // saveAsync always writes a file to the cache directory.
+      await unlink(decodeURI(outputUri)).catch(console.error);
       if (!base64) {
         throw new Error(`saveAsync returned no base64 for uri ${uri}`);
       }

@@ -81,6 +81,7 @@ function addPhotoFileListeners(startListening: AppStartListening): void {
     // Runs once, for the deletions that the previous process left unfinished.
     effect: async (_action, listenerApi) => {
       listenerApi.unsubscribe();
+      listenerApi.extra.services.photoPicker.deletePickedPhotos().catch(console.error);
       for (const photo of listenerApi.getState().analysis.removedPhotos) {
         await listenerApi.dispatch(deleteRemovedPhoto(photo));
       }

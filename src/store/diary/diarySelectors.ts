@@ -5,6 +5,7 @@ import {
   EMPTY_DIARY_DAY,
   sumSavedNutrients,
   sumWaterMl,
+  type DiaryRecord,
   type DiaryDay,
 } from '../../domain/diary/diaryDay';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
@@ -35,4 +36,8 @@ export const selectDayNutrients = createSelector([selectFoodEntries], sumSavedNu
 
 export function selectDayWaterMl(state: RootState, date: LocalDate): number {
   return sumWaterMl(selectDiaryDay(state, date).water);
+}
+
+export function selectRecordIndex(state: RootState, { collection, record }: DiaryRecord): number {
+  return selectDiaryDay(state, record.date)[collection].findIndex(({ id }) => id === record.id);
 }

@@ -16,6 +16,11 @@ interface DiaryState {
 
 type AnyRecord = DiaryRecord['record'];
 
+export type IndexedDiaryRecord = DiaryRecord & {
+  /** The index of `record` in its collection. By default a new record is appended. */
+  index?: number;
+};
+
 const initialState: DiaryState = { months: {} };
 
 function updateCollection(
@@ -32,6 +37,19 @@ function updateCollection(
   month[date] = { ...day, [collection]: updateRecords(day[collection]) };
 }
 
+function removeRecord(records: readonly AnyRecord[], record: AnyRecord): AnyRecord[] {
+  return records.filter(({ id }) => id !== record.id);
+}
+
+function insertRecord(
+  records: readonly AnyRecord[],
+  record: AnyRecord,
+  index: number,
+): AnyRecord[] {
+  const otherRecords = removeRecord(records, record);
+  return [...otherRecords.slice(0, index), record, ...otherRecords.slice(index)];
+}
+
 /** Dispatch these actions through diaryThunks, which loads the month first. */
 export const diarySlice = createSlice({
   name: 'diary',
@@ -41,13 +59,14 @@ export const diarySlice = createSlice({
       // Immer does not traverse a frozen value. A concurrent read must not replace newer state.
       state.months[action.payload.monthKey] ??= freeze(action.payload.month);
     },
-    recordSaved(state, { payload: { collection, record } }: PayloadAction<DiaryRecord>) {
-      updateCollection(state, record.date, collection, records => upsertById(records, record));
+    recordSaved(state, action: PayloadAction<IndexedDiaryRecord>) {
+      const { collection, record, index } = action.payload;
+      updateCollection(state, record.date, collection, records =>
+        index === undefined ? upsertById(records, record) : insertRecord(records, record, index),
+      );
     },
     recordRemoved(state, { payload: { collection, record } }: PayloadAction<DiaryRecord>) {
-      updateCollection(state, record.date, collection, records =>
-        records.filter(({ id }) => id !== record.id),
-      );
+      updateCollection(state, record.date, collection, records => removeRecord(records, record));
     },
   },
 });

@@ -12,7 +12,7 @@ import { selectToday } from '../device/deviceSlice';
 import type { AppThunk } from '../storeTypes';
 
 import { selectIsDateLoaded } from './diarySelectors';
-import { monthLoaded, recordRemoved, recordSaved } from './diarySlice';
+import { monthLoaded, recordRemoved, recordSaved, type IndexedDiaryRecord } from './diarySlice';
 
 /** Dispatched once for each entry that reaches status `saved`. */
 export const foodLogged = createAction<FoodEntry>('diary/foodLogged');
@@ -39,7 +39,7 @@ export function loadRecentDiary(): AppThunk<Promise<void>> {
 }
 
 /** Adds the record, or replaces the one with the same id on the same date. */
-export function saveDiaryRecord(diaryRecord: DiaryRecord): AppThunk<Promise<void>> {
+export function saveDiaryRecord(diaryRecord: IndexedDiaryRecord): AppThunk<Promise<void>> {
   return async dispatch => {
     validateDiaryRecord(diaryRecord);
     await dispatch(loadDiaryDates([diaryRecord.record.date]));
