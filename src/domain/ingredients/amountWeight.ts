@@ -128,7 +128,7 @@ export function weighAmount(amount: Amount, food: Food, name: NameParts): Weight
   if (grams !== undefined) {
     return { grams, isAssumed: false };
   }
-  const pint = amount.unit === 'pint' ? findMeasure(food, 'pint') : undefined;
+  const pint = amount.unit?.endsWith('pint') ? findMeasure(food, amount.unit) : undefined;
   if (pint) {
     return weighMeasure(amount.quantity, pint, undefined);
   }

@@ -44,6 +44,7 @@ const EXTRA_SPELLINGS_BY_UNIT: Record<string, string[]> = {
   milliliter: ['millilitre', 'millilitres', 'mls'],
   ounce: ['ozs'],
   pinch: ['sprinkle', 'sprinkling', 'grating'],
+  pint: ['american pint', 'american pints'],
   tablespoon: ['tbs', 'tbs.', 'tbl', 'tblsp', 'tbsps', 'tablespoonfuls', 'spoonful', 'spoonfuls'],
   teaspoon: ['tsps', 'teaspoonfuls'],
 };
@@ -52,6 +53,13 @@ function buildUnitDefinitions(): Record<string, UnitOfMeasure> {
   const definitions: Record<string, UnitOfMeasure> = {
     centiliter: { short: 'cl', plural: 'centilitres', type: 'volume', conversionFactor: 10 },
     dessertspoon: { short: 'dsp', plural: 'dessertspoons', type: 'volume', conversionFactor: 10 },
+    'imperial pint': {
+      short: 'imp pt',
+      plural: 'imperial pints',
+      alternates: ['uk pint', 'uk pints', 'british pint', 'british pints'],
+      type: 'volume',
+      conversionFactor: 568.26,
+    },
   };
   for (const [unit, definition] of Object.entries(unitsOfMeasure)) {
     const alternates = [...(definition.alternates ?? []), ...(EXTRA_SPELLINGS_BY_UNIT[unit] ?? [])];

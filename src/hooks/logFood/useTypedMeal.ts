@@ -8,9 +8,11 @@ import {
   MAX_PORTION_KCAL,
   parseCalorieQuery,
 } from '../../domain/logFood/quickCalories';
+import { applyRegionalPint } from '../../domain/logFood/regionalPint';
 import { selectAuthoredItemsByName } from '../../store/foodLibrary/foodLibrarySelectors';
 import { useAppSelector } from '../useAppStore';
 import { useFieldSchemas } from '../useFieldSchemas';
+import { useServices } from '../useServices';
 
 const MAX_QUERY_LENGTH = 500;
 
@@ -35,6 +37,7 @@ function useQueryInterpretation(query: string): QueryInterpretation {
   const { t } = useTranslation('logFood');
   const { buildNumberField } = useFieldSchemas();
   const authoredItems = useAppSelector(selectAuthoredItemsByName);
+  const locale = useServices().deviceInfo.getLocale();
 
   return useMemo(() => {
     if (query.length > MAX_QUERY_LENGTH) {
@@ -42,7 +45,8 @@ function useQueryInterpretation(query: string): QueryInterpretation {
     }
     const calorieQuery = parseCalorieQuery(query);
     if (!calorieQuery) {
-      return { parts: listMealParts(query, authoredItems) };
+      const parts = listMealParts(query, authoredItems);
+      return { parts: parts.map(part => applyRegionalPint(part, locale)) };
     }
     const result = buildNumberField({ min: 0, max: MAX_PORTION_KCAL }).safeParse(
       calorieQuery.kcalText,
@@ -52,7 +56,7 @@ function useQueryInterpretation(query: string): QueryInterpretation {
     }
     const item = buildCalorieItem(calorieQuery.name || t('quickCalories.name'), result.data);
     return { parts: [{ key: query, line: query, name: item.name, item }], isCaloriesOnly: true };
-  }, [query, authoredItems, buildNumberField, t]);
+  }, [query, authoredItems, locale, buildNumberField, t]);
 }
 
 /** Reads the query as a meal or a calorie number. A correction lasts while its part's text is unchanged. */
