@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { getBarcodeKey } from '../../domain/barcode/barcode';
@@ -12,8 +12,18 @@ import {
 } from '../../domain/food/loggableFood';
 import type { FileFormat } from '../../storage/fileFormat';
 
+/** A custom food whose other fields have not been validated. */
+type StoredCustomFood = Pick<CustomFood, 'id'>;
+
+function hasId(value: unknown): boolean {
+  return (
+    typeof value === 'object' && value !== null && 'id' in value && typeof value.id === 'string'
+  );
+}
+
 const foodLibraryStateSchema = z.object({
-  customFoods: z.array(customFoodSchema),
+  /** Unbounded, so the selectors validate each food on first use instead of at start-up. */
+  customFoods: z.custom<StoredCustomFood[]>(value => Array.isArray(value) && value.every(hasId)),
   favourites: z.array(loggableFoodSchema),
 });
 type FoodLibraryState = z.infer<typeof foodLibraryStateSchema>;
@@ -21,6 +31,16 @@ type FoodLibraryState = z.infer<typeof foodLibraryStateSchema>;
 export const foodLibraryFormat: FileFormat<FoodLibraryState> = { schema: foodLibraryStateSchema };
 
 const initialState: FoodLibraryState = { customFoods: [], favourites: [] };
+
+const parseCustomFood = weakMapMemoize(
+  (food: StoredCustomFood) => customFoodSchema.safeParse(food).data,
+);
+
+/** Omits an invalid food, which remains in the file. */
+const selectValidCustomFoods = createSelector(
+  [(state: FoodLibraryState) => state.customFoods],
+  foods => foods.flatMap(food => parseCustomFood(food) ?? []),
+);
 
 export const foodLibrarySlice = createSlice({
   name: 'foodLibrary',
@@ -40,12 +60,14 @@ export const foodLibrarySlice = createSlice({
     },
   },
   selectors: {
-    selectCustomFoods: state => state.customFoods,
+    selectCustomFoods: selectValidCustomFoods,
     selectCustomFoodById: (state, id: string | undefined) =>
-      state.customFoods.find(food => food.id === id),
+      selectValidCustomFoods(state).find(food => food.id === id),
     selectCustomFoodByBarcode: (state, barcode: string) => {
       const key = getBarcodeKey(barcode);
-      return key === undefined ? undefined : state.customFoods.find(food => food.barcode === key);
+      return key === undefined
+        ? undefined
+        : selectValidCustomFoods(state).find(food => food.barcode === key);
     },
     selectStoredFavourites: state => state.favourites,
     selectIsFavourite: (state, food: LoggableFood) =>
