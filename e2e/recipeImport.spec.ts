@@ -16,8 +16,8 @@ test('keeps a serving of a pasted and analysed recipe in the diary after a reloa
   await clickButton(page, 'Analyse');
   await clickButton(page, 'Agree and continue');
   await clickButton(page, 'Log a serving');
-  await clickButton(page, /^Save to /);
-  await page.getByText('Logged Peanut chicken rice').last().waitFor();
+  await clickButton(page, /^Add (to|as) /);
+  await page.getByText('Peanut chicken rice added').last().waitFor();
 
   await reloadPreview(page);
   await clickControl(page, 'tab', 'Log');

@@ -65,6 +65,21 @@ defineScenes('barcode', {
     options: { Network: 'Offline' },
   }),
   notFound: buildScanScene(UNKNOWN_BARCODE, 'Product not found'),
+  manualEntryOffline: {
+    ...scanner,
+    options: { Network: 'Offline' },
+    async prepare(page) {
+      await scanCode(page, peanutButter.code);
+      await clickButton(page, 'Manual entry');
+    },
+  },
+  correction: {
+    ...scanner,
+    async prepare(page) {
+      await scanCode(page, peanutButter.code);
+      await clickButton(page, /Does not match your packet/);
+    },
+  },
   product: buildScanScene(peanutButter.code, 'Ingredients'),
   productWithAllergens: buildScanScene(readyMeal.code, 'Ingredients', {
     data: { profile: { allergies: ['shellfish', 'mustard'], units: 'imperial' } },

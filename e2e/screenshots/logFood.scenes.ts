@@ -89,7 +89,7 @@ defineScenes('logFood', {
   favourites: { ...sheet, prepare: page => clickControl(page, 'radio', 'Favourites') },
   noFavourites: { ...sheet, data: {}, prepare: page => clickControl(page, 'radio', 'Favourites') },
   noCustomFoods: { ...sheet, data: {}, prepare: page => clickControl(page, 'radio', 'My foods') },
-  recipes: { ...sheet, prepare: page => clickControl(page, 'radio', 'My recipes') },
+  recipes: { ...sheet, prepare: page => clickControl(page, 'radio', 'Recipes') },
   search: { ...sheet, stressData, prepare: page => enterQuery(page, 'chicken') },
   noMatch: { ...sheet, prepare: page => enterQuery(page, 'zwiebelkuchen') },
   typedMeal: { ...sheet, stressData, prepare: page => enterQuery(page, TYPED_MEAL) },
@@ -139,7 +139,10 @@ defineScenes('logFood', {
       await fillField(page, 'Name', 'Satay skewers');
     },
   },
-  productNotFound: { data, route: ['ManualEntry', { date: TODAY, barcode: '0036000291452' }] },
+  productNotFound: {
+    data,
+    route: ['ManualEntry', { date: TODAY, barcode: '0036000291452', isProductUnknown: true }],
+  },
   editCustomFood: {
     data,
     stressData,

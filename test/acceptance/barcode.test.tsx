@@ -18,6 +18,7 @@ import {
 
 const FRAME_INTERVAL_MS = 100;
 const FOOD_CODE = SAMPLE_RECORDS.peanutButter.code;
+const DRINK_CODE = SAMPLE_RECORDS.tonicWater.code;
 const BOTTLE_CODE = SAMPLE_RECORDS.waterMultipack.code;
 
 async function openScanner({ date = TODAY, profile, isGranted = true, hasCamera = true } = {}) {
@@ -85,6 +86,40 @@ describe('a product', () => {
     await pressButton('I understand');
 
     expect(screen.getByRole('button', { name: 'Add to lunch' })).toBeEnabled();
+  });
+
+  test.each([
+    ['metric', '1 container, 330 ml'],
+    ['imperial', '1 container, 11.2 fl oz'],
+  ])('that is a drink shows its volume in %s units', async (units, expectedText) => {
+    const { scanCode } = await openScanner({ profile: { units } });
+
+    await scanCode(DRINK_CODE);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('that is a drink keeps its amount when the unit changes to ml', async () => {
+    const { scanCode } = await openScanner();
+    await scanCode(DRINK_CODE);
+
+    await pressControl('radio', 'ml');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('330');
+  });
+
+  test('keeps its traces when the user corrects its calories', async () => {
+    const { scanCode, listFoods } = await openScanner();
+    await scanCode(FOOD_CODE);
+
+    await pressButton(/Does not match your packet/);
+    await enterText('Calories', '200');
+    await pressButton('Add to lunch');
+
+    expect(listFoods()[0].items[0].allergens).toContainEqual({
+      id: 'sesame',
+      level: 'may_contain',
+    });
   });
 
   test('links to its page on Open Food Facts', async () => {
@@ -218,6 +253,16 @@ describe('a failed lookup', () => {
     await advanceTime();
 
     expect(getCurrentRouteName()).toBe('ScannedProduct');
+  });
+
+  test('opens Manual entry without stating that the product was not found', async () => {
+    const { scanCode, services } = await openScanner();
+    act(() => services.network.setOnline(false));
+    await scanCode(FOOD_CODE);
+
+    await pressButton('Manual entry');
+
+    expect(screen.getByText('Add this product yourself')).toBeOnTheScreen();
   });
 
   test('opens the product on Retry after a server error', async () => {

@@ -7,13 +7,22 @@ import type { ButtonProps } from '../common/Button';
 
 interface AllergenWarningBannerProps {
   warnings: readonly AllergenWarning[];
+  isSingleFood?: boolean;
   action?: ButtonProps;
 }
 
 export function AllergenWarningBanner({
   warnings,
+  isSingleFood,
   action,
 }: AllergenWarningBannerProps): ReactElement {
-  const { title, details } = useAllergenText(warnings);
-  return <Banner tint="danger" title={title} message={details} action={action} />;
+  const { title, details, peopleDetails } = useAllergenText(warnings);
+  return (
+    <Banner
+      tint="danger"
+      title={title}
+      message={isSingleFood ? peopleDetails : details}
+      action={action}
+    />
+  );
 }

@@ -7,10 +7,12 @@ import type { LogFoodRouteParams } from '../../navigation/routes/logFoodRoutes';
 import { Banner } from '../common/Banner';
 import { BottleSizeSheet } from '../products/BottleSizeSheet';
 
-/** Explains why Manual entry has a barcode. With `name`, the user is correcting a known product. */
+/** Explains why Manual entry has a barcode. With `name` or `productItem`, the user is correcting a product. */
 export function ManualBarcodeBanner({
   barcode = '',
   name,
+  productItem,
+  isProductUnknown,
   date,
 }: LogFoodRouteParams['ManualEntry']): ReactElement | null {
   const { t } = useTranslation('barcode');
@@ -20,7 +22,7 @@ export function ManualBarcodeBanner({
   if (barcodeKey === undefined) {
     return null;
   }
-  if (name !== undefined) {
+  if (name !== undefined || productItem) {
     return (
       <Banner
         tint="water"
@@ -34,9 +36,9 @@ export function ManualBarcodeBanner({
     <>
       <Banner
         tint="water"
-        icon="barcode-off"
-        title={t('manual.notFoundTitle')}
-        message={t('manual.notFoundMessage')}
+        icon={isProductUnknown ? 'barcode-off' : 'barcode'}
+        title={t(isProductUnknown ? 'manual.notFoundTitle' : 'manual.newProductTitle')}
+        message={t('manual.newProductMessage')}
         action={{ icon: 'water', label: t('manual.isWater'), onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (

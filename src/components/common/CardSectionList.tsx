@@ -10,14 +10,15 @@ import { Section } from './Section';
 /** Fills a tall phone, with section headers and footers counted as rows. */
 const INITIAL_ROW_COUNT = 16;
 
-interface CardSection<Item> {
+export interface CardSection<Item> {
   key: string;
-  title: string;
+  /** A section without a title has no header. */
+  title?: string;
   detail?: string;
   data: readonly Item[];
 }
 
-interface CardSectionListProps<Item> {
+export interface CardSectionListProps<Item> {
   /** Sections without data are omitted. */
   sections: readonly CardSection<Item>[];
   getKey: (item: Item) => string;
@@ -48,11 +49,13 @@ export function CardSectionList<Item>({
       ListHeaderComponentStyle={styles.spacer}
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <Section title={section.title} detail={section.detail} />
-        </View>
-      )}
+      renderSectionHeader={({ section }) =>
+        section.title === undefined ? null : (
+          <View style={styles.sectionHeader}>
+            <Section title={section.title} detail={section.detail} />
+          </View>
+        )
+      }
       renderSectionFooter={() => <View style={styles.spacer} />}
       renderItem={({ item, index, section }) => (
         <ListCardItem index={index} itemCount={section.data.length}>

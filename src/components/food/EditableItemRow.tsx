@@ -38,7 +38,7 @@ export function EditableItemRow({
 
   const hasWeight = item.grams > 0;
   const measureText = formatPortion({ grams: 0, portion: item.portion });
-  const buttonText = hasWeight ? formatPortion({ grams: item.grams }) : measureText;
+  const buttonText = hasWeight ? formatPortion({ ...item, portion: undefined }) : measureText;
 
   function confirmItem(nextItem: FoodItem): unknown {
     setOpenSheet(undefined);

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { FoodContext } from '../../domain/catalog/food';
 import type { FoodItem } from '../../domain/food/foodItem';
 import { listItemChoices } from '../../domain/food/itemChoices';
+import { getFoodKey } from '../../domain/food/loggableFood';
 import { useFoodSearch } from '../../hooks/food/useFoodSearch';
 import { BottomSheet } from '../common/BottomSheet';
+import { CardSectionList } from '../common/CardSectionList';
 import { EmptyState } from '../common/EmptyState';
 
 import { FoodRow } from './FoodRow';
 import { FoodSearchField } from './FoodSearchField';
-import { FoodSectionList } from './FoodSectionList';
 import { NoMatchState } from './NoMatchState';
 
 interface FoodPickerSheetProps {
@@ -46,12 +47,13 @@ export function FoodPickerSheet({
         value={query}
         onChangeText={setQuery}
       />
-      <FoodSectionList
+      <CardSectionList
         sections={sections.map(section => ({
           ...section,
           data: listItemChoices(section.data, initialGrams),
         }))}
-        renderFood={food => {
+        getKey={getFoodKey}
+        renderRow={food => {
           const [item] = food.items;
           return <FoodRow food={food} onPress={() => item && onSelect(item)} />;
         }}

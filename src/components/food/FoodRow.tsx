@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../domain/common/dates';
 import { sumItemNutrients } from '../../domain/food/foodItem';
@@ -20,11 +21,13 @@ interface FoodRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
 }
 
 export function FoodRow({ food, date, amountText, ...rowProps }: FoodRowProps): ReactElement {
+  const { t } = useTranslation('logFood');
   const { formatKcal } = useFormatters();
   const formatPortion = usePortionText();
   const onlyItem = getOnlyItem(food);
   const details = [
-    amountText ?? (onlyItem && formatPortion(onlyItem)),
+    amountText ??
+      (onlyItem ? formatPortion(onlyItem) : t('food.itemCount', { count: food.items.length })),
     formatKcal(sumItemNutrients(food.items).kcal),
   ];
   return (

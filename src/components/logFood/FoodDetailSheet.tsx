@@ -61,7 +61,7 @@ export function FoodDetailSheet({ food, target, onClose }: FoodDetailSheetProps)
         </>
       }
     >
-      <AllergenBanner check={allergenCheck} />
+      <AllergenBanner check={allergenCheck} isSingleFood={onlyItem !== undefined} />
       <FastConflictNotice items={items} date={target.date} />
       {onlyItem ? (
         <PortionEditor item={onlyItem} date={target.date} onChange={changePortion} />

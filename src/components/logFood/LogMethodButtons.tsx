@@ -28,15 +28,17 @@ function MethodButton({ icon, label, isPrimary, onPress }: MethodButtonProps): R
       style={[styles.button, isPrimary && styles.primary]}
     >
       <Icon name={icon} size={26} tone={isPrimary ? 'onAction' : 'action'} />
-      <AppText
-        variant="caption"
-        weight="semibold"
-        align="center"
-        tone={isPrimary ? 'onAction' : 'text'}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        {label}
-      </AppText>
+      <Column justify="center" style={styles.label}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          align="center"
+          tone={isPrimary ? 'onAction' : 'text'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      </Column>
     </Touchable>
   );
 }
@@ -83,14 +85,14 @@ const useStyles = createStylesHook(colors => ({
   button: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
     minHeight: 88,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { flexGrow: 1 },
   primary: { borderColor: colors.action, backgroundColor: colors.action },
 }));

@@ -25,7 +25,7 @@ export function ManualLogOptions({
   return (
     <ListCard>
       <ListRow
-        title={t('manual.slot')}
+        title={t('slotPicker.name')}
         trailing={<MealSlotPicker slot={slot} onChange={onSlotChange} />}
       />
       <SwitchRow

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { LogTarget } from '../../domain/diary/entryLocation';
+import { getFoodKey, type LoggableFood } from '../../domain/food/loggableFood';
 import { useQuickAddRows } from '../../hooks/logFood/useQuickAddRows';
-import { FoodSectionList, type FoodSectionListProps } from '../food/FoodSectionList';
+import { CardSectionList, type CardSectionListProps } from '../common/CardSectionList';
 
-interface QuickAddListProps extends Omit<FoodSectionListProps, 'renderFood'> {
+interface QuickAddListProps extends Omit<
+  CardSectionListProps<LoggableFood>,
+  'getKey' | 'renderRow'
+> {
   target: Required<LogTarget>;
 }
 
@@ -12,7 +16,7 @@ export function QuickAddList({ target, ...listProps }: QuickAddListProps): React
   const { renderFood, dialogs } = useQuickAddRows(target);
   return (
     <>
-      <FoodSectionList {...listProps} renderFood={renderFood} />
+      <CardSectionList {...listProps} getKey={getFoodKey} renderRow={renderFood} />
       {dialogs}
     </>
   );

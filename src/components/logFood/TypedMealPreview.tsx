@@ -68,9 +68,9 @@ export function TypedMealPreview({
           leading={isCaloriesOnly && <FoodTile item={items[0]} size={SUMMARY_TILE_SIZE} />}
         />
       )}
-      {isCaloriesOnly && (
+      {(isCaloriesOnly || unresolvedCount > 0) && (
         <AppText variant="caption" tone="textMuted">
-          {t('quickCalories.hint')}
+          {t(isCaloriesOnly ? 'quickCalories.hint' : 'typedMeal.unresolvedHint')}
         </AppText>
       )}
       {unresolvedCount === 0 && <DayEffectCard date={date} addedNutrients={nutrients} />}

@@ -22,7 +22,7 @@ export function AmountField({ editor, autoFocus }: AmountFieldProps): ReactEleme
   const lowerQuantity = decrementQuantity(editor.quantity);
 
   function getUnitLabel(unit: PortionUnit): string {
-    return unit.kind === 'weight' ? t(`common:units.${unit.label}`) : unit.label;
+    return unit.kind === 'standard' ? t(`portion.units.${unit.label}`) : unit.label;
   }
 
   return (

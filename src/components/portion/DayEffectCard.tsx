@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MACRO_COLORS } from '../../constants/macroColors';
+import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import type { LocalDate } from '../../domain/common/dates';
 import { MACRO_KEYS, type Nutrients } from '../../domain/nutrition/nutrients';
 import { projectDayAmount } from '../../domain/portion/dayProjection';
@@ -64,14 +65,22 @@ export function DayEffectCard({ date, ...nutrients }: DayEffectCardProps): React
           const grams = projectDayAmount(key, change);
           return (
             <Column key={key} accessible fill gap="xs">
-              <AppText variant="caption" weight="semibold">
+              <AppText
+                variant="caption"
+                weight="semibold"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {t(`common:nutrients.${key}`)}
               </AppText>
               <ProgressBar
                 progress={(grams ?? 0) / Math.max(1, targets[key])}
                 tone={MACRO_COLORS[key].fill}
               />
-              <AppText variant="caption" tone="textMuted">
+              <AppText
+                variant="caption"
+                tone="textMuted"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {grams === undefined
                   ? t('common:unknown')
                   : t('dayEffect.ofTarget', {

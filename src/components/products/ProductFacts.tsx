@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { PackageSize, Product, Serving, Size } from '../../domain/products/product';
 import { usePortionText } from '../../hooks/food/usePortionText';
-import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 
 /** The brand, package size and serving size. `product` is absent for the user's own food. */
 export function ProductFacts({ product }: { product: Product | undefined }): ReactElement {
   const { t } = useTranslation('barcode');
-  const { formatVolume } = useFormatters();
   const formatPortion = usePortionText();
 
   function formatSize({ amount, unit }: Size): string {
-    return unit === 'ml' ? formatVolume(amount) : formatPortion({ grams: amount });
+    return formatPortion({ grams: amount, isLiquid: unit === 'ml' });
   }
 
   function formatPackageSize({ containerCount, ...containerSize }: PackageSize): string {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LogTarget } from '../../domain/diary/entryLocation';
 import type { Product } from '../../domain/products/product';
+import { buildProductItem } from '../../domain/products/productItem';
 import { useNavigator } from '../../hooks/useNavigator';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { LinkRow } from '../common/LinkRow';
@@ -20,14 +21,20 @@ export function ProductSourceLinks({ product, target }: ProductSourceLinksProps)
   const { t } = useTranslation('barcode');
   const navigator = useNavigator();
   const openLink = useOpenLink();
-  const { name, sourceCode } = product;
+  const { sourceCode } = product;
+
+  function openCorrectionForm(): void {
+    const productItem = buildProductItem(product);
+    navigator.navigate('ManualEntry', { ...target, barcode: sourceCode, productItem });
+  }
+
   return (
     <ListCard>
       <LinkRow
         icon="pencil-outline"
         title={t('product.correct')}
         subtitle={t('product.correctDetail')}
-        onPress={() => navigator.navigate('ManualEntry', { ...target, barcode: sourceCode, name })}
+        onPress={openCorrectionForm}
       />
       <LinkRow
         role="link"

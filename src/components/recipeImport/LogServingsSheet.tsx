@@ -24,14 +24,14 @@ export function LogServingsSheet({
   onLog,
   onClose,
 }: LogServingsSheetProps): ReactElement {
-  const { t } = useTranslation(['recipeImport', 'common']);
+  const { t } = useTranslation('logFood');
   const [serving] = useState(() => buildRecipeItem(recipe, 1));
   const [slot, setSlot] = useMealSlot(target.slot);
   return (
     <PortionSheet
       item={serving}
       date={target.date}
-      confirmLabel={t('result.saveToSlot', { slot: t(`common:slots.${slot}`).toLowerCase() })}
+      confirmLabel={t(`addTo.${slot}`)}
       onConfirm={item => {
         onClose();
         return onLog(item, { date: target.date, slot });
@@ -39,7 +39,7 @@ export function LogServingsSheet({
       onClose={onClose}
     >
       <Row justify="space-between">
-        <AppText variant="label">{t('result.meal')}</AppText>
+        <AppText variant="label">{t('slotPicker.name')}</AppText>
         <MealSlotPicker slot={slot} onChange={setSlot} />
       </Row>
     </PortionSheet>

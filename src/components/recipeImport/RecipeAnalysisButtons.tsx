@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 
 export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }): ReactElement {
   const { t } = useTranslation(['recipeImport', 'common']);
-  const { needsConnection, isAnalysing, error, consentStatus, analyse, estimateOnDevice } =
+  const { needsConnection, isAnalysing, error, consentStatus, analyseRecipe, estimateOnDevice } =
     analysis;
   if (!needsConnection && !error && consentStatus !== 'declined') {
     return (
@@ -14,7 +14,7 @@ export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }
         fill
         isLoading={isAnalysing}
         label={t(isAnalysing ? 'review.analysing' : 'review.analyse')}
-        onPress={analyse}
+        onPress={analyseRecipe}
       />
     );
   }
@@ -25,7 +25,7 @@ export function RecipeAnalysisButtons({ analysis }: { analysis: RecipeAnalysis }
           fill
           variant="secondary"
           label={t(error ? 'common:actions.retry' : 'review.analyse')}
-          onPress={analyse}
+          onPress={analyseRecipe}
         />
       )}
       <Button fill label={t('review.estimate')} onPress={estimateOnDevice} />

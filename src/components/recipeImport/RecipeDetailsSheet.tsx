@@ -24,7 +24,7 @@ export function RecipeDetailsSheet({
 }: RecipeDetailsSheetProps): ReactElement {
   const { t } = useTranslation(['recipeImport', 'common']);
   const { control, formState, handleSubmit } = useRecipeDetailsForm(details);
-  const submit = handleSubmit(nextDetails => {
+  const submitForm = handleSubmit(nextDetails => {
     onChange(nextDetails);
     onClose();
   });
@@ -33,7 +33,7 @@ export function RecipeDetailsSheet({
       title={t('details.title')}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button fill label={t('common:actions.done')} onPress={submit} />}
+      footer={<Button fill label={t('common:actions.done')} onPress={submitForm} />}
     >
       <RecipeDetailsFields control={control} />
       <FormTextField

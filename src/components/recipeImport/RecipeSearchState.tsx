@@ -60,7 +60,8 @@ export function RecipeSearchState({ search, onPaste }: RecipeSearchStateProps): 
           title={t('search.failedTitle')}
           message={t(`search.${search.status}Message`)}
         >
-          <Button icon="refresh" label={t('common:actions.retry')} onPress={search.retry} />
+          <Button icon="refresh" label={t('common:actions.retry')} onPress={search.retrySearch} />
+          {pasteButton}
         </EmptyState>
       );
   }

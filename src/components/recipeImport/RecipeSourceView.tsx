@@ -27,12 +27,14 @@ export function RecipeSourceView({ target }: { target: LogTarget }): ReactElemen
     navigator.navigate('RecipeReview', { target, source });
   }
 
-  const { control, submit, discardDialog } = usePasteForm(showReview);
+  const { control, submitForm, discardDialog } = usePasteForm(showReview);
   return (
     <Screen
       header={<ScreenHeader title={t('title')} dismissal="close" />}
       footer={
-        mode === 'paste' && <Button fill label={t('common:actions.continue')} onPress={submit} />
+        mode === 'paste' && (
+          <Button fill label={t('common:actions.continue')} onPress={submitForm} />
+        )
       }
     >
       <View style={styles.modes}>

@@ -4,7 +4,7 @@ import type { AllergenId } from '../allergens/allergen';
 import type { MacroKey } from '../nutrition/nutrients';
 import { calculateMacroKcal } from '../targets/macroTargets';
 
-import { foodItemSchema, type FoodItem } from './foodItem';
+import { foodItemSchema, type FoodItem, type ItemAmount } from './foodItem';
 
 /** Label rounding and fibre make macros exceed the stated calories by less than these. */
 const MACRO_EXCESS_RATIO = 1.25;
@@ -24,23 +24,30 @@ type ManualNutrients = { kcal: number } & Partial<Record<MacroKey, number>>;
 
 export interface ManualFoodInput extends ManualNutrients {
   name: string;
-  amount: Pick<FoodItem, 'grams' | 'portion'>;
+  amount: ItemAmount;
   allergenIds: readonly AllergenId[];
 }
 
-export function buildManualItem({
-  name,
-  amount,
-  allergenIds,
-  ...nutrients
-}: ManualFoodInput): FoodItem {
+/**
+ * Keeps the allergen levels and the ingredient list of `originalItem`, which the form does not show.
+ * Deselecting one of its allergens contradicts that list, so the list is then omitted.
+ */
+export function buildManualItem(
+  { name, amount, allergenIds, ...nutrients }: ManualFoodInput,
+  originalItem?: FoodItem,
+): FoodItem {
+  const originalTags = originalItem?.allergens ?? [];
+  const hasOriginalTags = originalTags.every(tag => allergenIds.includes(tag.id));
   return {
     name,
     ...amount,
     nutrients: { ...nutrients, micros: {} },
     edited: false,
     nutrientSource: 'user',
-    allergens: allergenIds.map(id => ({ id, level: 'contains' })),
+    allergens: allergenIds.map(
+      id => originalTags.find(tag => tag.id === id) ?? { id, level: 'contains' },
+    ),
+    ingredientsText: hasOriginalTags ? originalItem?.ingredientsText : undefined,
   };
 }
 

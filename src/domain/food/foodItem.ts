@@ -20,6 +20,8 @@ export const foodItemSchema = z.object({
   name: z.string(),
   /** 0 when the weight is unknown; `portion` then states the amount. */
   grams: z.number().nonnegative(),
+  /** Whether the label states a volume. `grams` then holds millilitres, since labels state no density. */
+  isLiquid: z.boolean().optional(),
   /** The nutrients of the whole amount. */
   nutrients: nutrientsSchema,
   edited: z.boolean(),
@@ -35,6 +37,7 @@ export const foodItemSchema = z.object({
   ingredientsText: z.string().optional(),
 });
 export type FoodItem = z.infer<typeof foodItemSchema>;
+export type ItemAmount = Pick<FoodItem, 'grams' | 'isLiquid' | 'portion'>;
 
 /** Multiplies the amount and the nutrients of `item` by `factor`. */
 export function scaleFoodItem(item: FoodItem, factor: number): FoodItem {

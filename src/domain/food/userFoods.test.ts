@@ -1,6 +1,11 @@
 import { buildItem } from '../../../dev/sampleData/builders';
 
-import { buildCustomFood, findExcessMacroKcal, findReplacedFood } from './customFood';
+import {
+  buildCustomFood,
+  buildManualItem,
+  findExcessMacroKcal,
+  findReplacedFood,
+} from './customFood';
 import { scaleFoodItem } from './foodItem';
 import { convertItem, replaceFoodItems } from './loggableFood';
 import {
@@ -23,10 +28,10 @@ function buildSoup({ id = 'soup', name = 'Soup', kcal = 200, barcode = undefined
   return buildCustomFood(id, item, barcode);
 }
 
-function buildStew(kcal) {
+function buildStew(kcal, title = 'Stew') {
   return convertRecipe({
     id: 'stew',
-    title: 'Stew',
+    title,
     servings: 4,
     ingredients: [],
     instructions: '',
@@ -68,10 +73,32 @@ describe('refreshFood', () => {
     expect(food.items[0].nutrients.kcal).toBe(700);
   });
 
+  test('applies the new title of a renamed recipe', () => {
+    const definitions = indexItemDefinitions([buildStew(500, 'Hotpot')]);
+
+    expect(refreshFood(buildStew(500), definitions).name).toBe('Hotpot');
+  });
+
   test('returns undefined when the custom food was deleted', () => {
     expect(refreshFood(convertCustomFood(buildSoup()), new Map())).toBeUndefined();
   });
 });
+
+test.each([
+  ['keeps', ['milk'], 'milk, celery'],
+  ['omits', [], undefined],
+])(
+  'buildManualItem %s the original ingredients when the allergens are %j',
+  (_, allergenIds, expectedText) => {
+    const originalItem = buildItem({
+      allergens: [{ id: 'milk', level: 'contains' }],
+      ingredientsText: 'milk, celery',
+    });
+    const input = { name: 'Soup', amount: { grams: 300 }, kcal: 200, allergenIds };
+
+    expect(buildManualItem(input, originalItem).ingredientsText).toBe(expectedText);
+  },
+);
 
 describe('findReplacedFood', () => {
   test('returns the food with the same barcode', () => {

@@ -54,10 +54,11 @@ export function refreshFood(
 ): LoggableFood | undefined {
   const refreshedFood = { ...food, items: food.items.map(item => refreshItem(item, definitions)) };
   const item = getOnlyItem(refreshedFood);
-  if (item?.nutrientSource !== 'user' || item.foodId === undefined) {
-    return refreshedFood;
+  if (item && definitions.has(getItemKey(item))) {
+    return { ...refreshedFood, name: item.name };
   }
-  return definitions.has(getItemKey(item)) ? { ...refreshedFood, name: item.name } : undefined;
+  const isCustomFood = item?.nutrientSource === 'user' && item.foodId !== undefined;
+  return isCustomFood ? undefined : refreshedFood;
 }
 
 /** Returns a search over `foodLists`, indexed on first use. Of duplicates, the earliest list's is kept. */

@@ -1,6 +1,12 @@
 import { roundToDecimals } from '../common/math';
-import { GRAMS_PER_OZ, type UnitSystem } from '../common/units';
-import { scaleFoodItem, type FoodItem, type Measure, type Portion } from '../food/foodItem';
+import { GRAMS_PER_OZ, ML_PER_FL_OZ, type UnitSystem } from '../common/units';
+import {
+  scaleFoodItem,
+  type FoodItem,
+  type ItemAmount,
+  type Measure,
+  type Portion,
+} from '../food/foodItem';
 
 export const DEFAULT_PORTION: Portion = { quantity: 1, label: 'serving' };
 export const MIN_QUANTITY = 0.01;
@@ -9,10 +15,10 @@ export const MAX_PORTION_GRAMS = 20_000;
 
 /** The largest multiple of an item whose weight is unknown. */
 const MAX_SCALE_FACTOR = 100;
-/** Lighter amounts stay in grams for imperial users, because they would round to 0.1 or 0.2 oz. */
+/** Smaller amounts stay metric for imperial users, because they would round to 0.1 or 0.2 oz. */
 const MIN_GRAMS_FOR_OUNCES = 7;
 const GRAMS_DECIMAL_COUNT = 4;
-const GRAMS_PER_WEIGHT_UNIT = { g: 1, oz: GRAMS_PER_OZ };
+const GRAMS_PER_STANDARD_UNIT = { g: 1, oz: GRAMS_PER_OZ, ml: 1, 'fl oz': ML_PER_FL_OZ };
 
 const SMALLEST_STEP = 0.25;
 const QUANTITY_STEPS = [
@@ -22,35 +28,39 @@ const QUANTITY_STEPS = [
   { minQuantity: 1, step: 0.5 },
 ];
 
-type WeightUnit = keyof typeof GRAMS_PER_WEIGHT_UNIT;
+type StandardUnit = keyof typeof GRAMS_PER_STANDARD_UNIT;
 
 /** A unit in which the amount of one particular item can be stated. */
 export type PortionUnit = {
   /** The multiple of that item which a quantity of 1 represents. */
   scaleFactor: number;
-} & ({ kind: 'weight'; label: WeightUnit } | { kind: 'measure'; label: string });
+} & ({ kind: 'standard'; label: StandardUnit } | { kind: 'measure'; label: string });
 
 interface PortionAmount {
   quantity: number;
   unit: PortionUnit;
 }
 
-/** Converts `grams` to the unit in which a user of `unitSystem` reads that weight. */
-export function convertFromGrams(
-  grams: number,
+function getStandardUnits({ isLiquid }: ItemAmount): Record<UnitSystem, StandardUnit> {
+  return isLiquid ? { metric: 'ml', imperial: 'fl oz' } : { metric: 'g', imperial: 'oz' };
+}
+
+/** Returns the weight or the volume of `item` in the unit that a user of `unitSystem` reads. */
+export function convertToStandardUnit(
+  item: ItemAmount,
   unitSystem: UnitSystem,
-): Portion & { label: WeightUnit } {
-  const label = unitSystem === 'imperial' && grams >= MIN_GRAMS_FOR_OUNCES ? 'oz' : 'g';
-  return { quantity: grams / GRAMS_PER_WEIGHT_UNIT[label], label };
+): Portion & { label: StandardUnit } {
+  const label = getStandardUnits(item)[item.grams >= MIN_GRAMS_FOR_OUNCES ? unitSystem : 'metric'];
+  return { quantity: item.grams / GRAMS_PER_STANDARD_UNIT[label], label };
 }
 
 /** Returns the household portion of `item`; an item of unknown weight always has one. */
-export function getItemPortion(item: Pick<FoodItem, 'grams' | 'portion'>): Portion | undefined {
+export function getItemPortion(item: ItemAmount): Portion | undefined {
   return item.portion ?? (item.grams > 0 ? undefined : DEFAULT_PORTION);
 }
 
-function buildWeightUnit(item: FoodItem, label: WeightUnit): PortionUnit {
-  return { kind: 'weight', label, scaleFactor: GRAMS_PER_WEIGHT_UNIT[label] / item.grams };
+function buildStandardUnit(item: FoodItem, label: StandardUnit): PortionUnit {
+  return { kind: 'standard', label, scaleFactor: GRAMS_PER_STANDARD_UNIT[label] / item.grams };
 }
 
 export function getItemAmount(item: FoodItem, unitSystem: UnitSystem): PortionAmount {
@@ -59,11 +69,11 @@ export function getItemAmount(item: FoodItem, unitSystem: UnitSystem): PortionAm
     const { quantity, label } = portion;
     return { quantity, unit: { kind: 'measure', label, scaleFactor: 1 / quantity } };
   }
-  const { quantity, label } = convertFromGrams(item.grams, unitSystem);
-  return { quantity, unit: buildWeightUnit(item, label) };
+  const { quantity, label } = convertToStandardUnit(item, unitSystem);
+  return { quantity, unit: buildStandardUnit(item, label) };
 }
 
-/** Lists the item's own unit, grams, ounces and `measures`. Without a weight, only the first applies. */
+/** Lists the item's own unit, its standard units and `measures`. Without a weight, only the first applies. */
 export function listPortionUnits(item: FoodItem, measures: readonly Measure[]): PortionUnit[] {
   const ownUnit = getItemAmount(item, 'metric').unit;
   if (item.grams === 0) {
@@ -71,8 +81,7 @@ export function listPortionUnits(item: FoodItem, measures: readonly Measure[]): 
   }
   const units = [
     ownUnit,
-    buildWeightUnit(item, 'g'),
-    buildWeightUnit(item, 'oz'),
+    ...Object.values(getStandardUnits(item)).map(label => buildStandardUnit(item, label)),
     ...measures.map(({ label, grams }): PortionUnit => ({
       kind: 'measure',
       label,
@@ -97,7 +106,7 @@ export function applyPortionAmount(item: FoodItem, { quantity, unit }: PortionAm
 /** Rescales `item` to `grams`. Returns undefined when either weight is 0, which means unknown. */
 export function applyWeight(item: FoodItem, grams: number): FoodItem | undefined {
   return item.grams > 0 && grams > 0
-    ? applyPortionAmount(item, { quantity: grams, unit: buildWeightUnit(item, 'g') })
+    ? applyPortionAmount(item, { quantity: grams, unit: buildStandardUnit(item, 'g') })
     : undefined;
 }
 

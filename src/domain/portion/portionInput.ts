@@ -1,5 +1,5 @@
 import { parseNumberInput } from '../common/numberInput';
-import type { FoodItem } from '../food/foodItem';
+import type { ItemAmount } from '../food/foodItem';
 import { normalizeAmounts } from '../ingredients/normalizeLine';
 import { convertToBaseUnit, findUnit } from '../ingredients/units';
 
@@ -24,8 +24,7 @@ const SEPARATOR_PATTERN = /^[ ,(/=]+|[ ,()/=-]+$|\( ?\)/g;
 
 type PortionInputError = 'invalid' | 'ambiguous' | 'outOfRange' | 'missingUnit';
 type PortionInputResult =
-  | { isValid: true; amount: Pick<FoodItem, 'grams' | 'portion'> }
-  | { isValid: false; error: PortionInputError };
+  { isValid: true; amount: ItemAmount } | { isValid: false; error: PortionInputError };
 
 /** Returns the number in `text` times `unitSize`, which must be within [MIN_QUANTITY, max]. */
 function parseAmount(

@@ -20,7 +20,7 @@ describe('buildProductItem', () => {
     ['330 ml', 330, { quantity: 1, label: 'container' }],
     ['4 x 125 g', 125, { quantity: 1, label: 'item' }],
     ['1 kg', 100, undefined],
-    ['1 l', 100, { quantity: 100, label: 'ml' }],
+    ['1 l', 100, undefined],
   ])('defaults a package of %s without a serving size to %d', (quantity, grams, portion) => {
     const item = buildItem({ quantity, nutriments: { 'energy-kcal_100g': 60 } });
 

@@ -1,6 +1,5 @@
 import { isAllergenId, type AllergenLevel, type AllergenTag } from '../allergens/allergen';
-import { ML_PER_FL_OZ } from '../common/units';
-import type { FoodItem, Measure } from '../food/foodItem';
+import type { FoodItem, ItemAmount, Measure } from '../food/foodItem';
 import { scaleNutrients } from '../nutrition/nutrients';
 import { DEFAULT_PORTION } from '../portion/portionAmount';
 
@@ -9,12 +8,6 @@ import { BASIS_AMOUNT, type Product, type Size } from './product';
 /** A container within both limits is presumed to be consumed whole. */
 const MAX_SINGLE_SERVING_AMOUNTS = { g: 150, ml: 600 };
 const MAX_SINGLE_SERVING_KCAL = 500;
-
-/** Labels state no density, so 1 ml counts as 1 g, as it does in the source data. */
-const VOLUME_MEASURES: Measure[] = [
-  { label: 'ml', grams: 1 },
-  { label: 'fl oz', grams: ML_PER_FL_OZ },
-];
 
 function getBasisUnit({ serving, packageSize }: Product): Size['unit'] {
   return (serving ?? packageSize)?.unit ?? 'g';
@@ -35,17 +28,16 @@ function listPackageMeasures(product: Product): Measure[] {
   return [unit === 'ml' ? container : pack];
 }
 
-/** Lists the units that the serving picker offers in addition to the item's own and the weights. */
+/** Lists the units that the serving picker offers in addition to the item's own and the standard units. */
 export function listProductMeasures(product: Product): Measure[] {
   const { serving } = product;
   const householdMeasures = serving?.portion
     ? [{ label: serving.portion.label, grams: serving.amount / serving.portion.quantity }]
     : [];
-  const volumeMeasures = getBasisUnit(product) === 'ml' ? VOLUME_MEASURES : [];
-  return [...volumeMeasures, ...householdMeasures, ...listPackageMeasures(product)];
+  return [...householdMeasures, ...listPackageMeasures(product)];
 }
 
-function getDefaultAmount(product: Product): Pick<FoodItem, 'grams' | 'portion'> {
+function getDefaultAmount(product: Product): ItemAmount {
   if (product.serving || product.nutrientBasis === 'serving') {
     return { grams: product.serving?.amount ?? 0, portion: DEFAULT_PORTION };
   }
@@ -58,10 +50,7 @@ function getDefaultAmount(product: Product): Pick<FoodItem, 'grams' | 'portion'>
   ) {
     return { grams: container.grams, portion: { quantity: 1, label: container.label } };
   }
-  return {
-    grams: BASIS_AMOUNT,
-    portion: unit === 'ml' ? { quantity: BASIS_AMOUNT, label: unit } : undefined,
-  };
+  return { grams: BASIS_AMOUNT, portion: undefined };
 }
 
 function buildTags(names: readonly string[], level: AllergenLevel): AllergenTag[] {
@@ -89,6 +78,7 @@ export function buildProductItem(product: Product): FoodItem {
   return {
     name: product.name,
     ...amount,
+    isLiquid: getBasisUnit(product) === 'ml',
     nutrients: scaleNutrients(product.nutrients, factor),
     edited: false,
     nutrientSource: 'label',

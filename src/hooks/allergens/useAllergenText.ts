@@ -11,6 +11,8 @@ interface AllergenText {
   title: string;
   /** One line a warning, which names the items and the household members. */
   details: string;
+  /** `details` without the items. */
+  peopleDetails: string;
   /** "Peanut · May contain milk" */
   label: string;
 }
@@ -23,15 +25,26 @@ export function useAllergenText(warnings: readonly AllergenWarning[]): AllergenT
     return isAllergenId(allergy) ? t(`names.${allergy}`) : allergy;
   }
 
-  function formatDetails(warning: AllergenWarning): string {
-    const { itemNames, affectsUser, memberNames } = warning;
-    const items = formatList(itemNames.map(name => name.trim() || t('banner.unnamedItem')));
+  function formatPeople({ affectsUser, memberNames }: AllergenWarning): string {
+    return formatList(affectsUser ? [t('banner.you'), ...memberNames] : memberNames);
+  }
+
+  function formatItemLine(warning: AllergenWarning): string {
+    const items = formatList(warning.itemNames.map(name => t('banner.itemName', { name })));
     const source =
       warnings.length === 1
         ? t(`banner.source.${warning.level}`, { items })
         : t('banner.namedSource', { allergen: capitalizeText(formatAllergy(warning)), items });
-    const people = formatList(affectsUser ? [t('banner.you'), ...memberNames] : memberNames);
-    return memberNames.length === 0 ? source : t('banner.withPeople', { source, people });
+    return warning.memberNames.length === 0
+      ? source
+      : t('banner.withPeople', { source, people: formatPeople(warning) });
+  }
+
+  function formatPeopleLine(warning: AllergenWarning): string {
+    return t(warnings.length === 1 ? 'banner.people' : 'banner.namedPeople', {
+      allergen: capitalizeText(formatAllergy(warning)),
+      people: formatPeople(warning),
+    });
   }
 
   function formatLevels(formatLevel: (level: AllergenLevel, names: string) => string): string[] {
@@ -40,9 +53,13 @@ export function useAllergenText(warnings: readonly AllergenWarning[]): AllergenT
     );
   }
 
+  const affectsMembers = warnings.some(warning => warning.memberNames.length > 0);
   return {
     title: formatLevels((level, allergens) => t(`banner.title.${level}`, { allergens })).join('\n'),
-    details: warnings.map(formatDetails).join('\n'),
+    details: warnings.map(formatItemLine).join('\n'),
+    peopleDetails: affectsMembers
+      ? warnings.map(formatPeopleLine).join('\n')
+      : t('banner.ownAllergy'),
     label: formatLevels((level, allergens) => t(`label.${level}`, { allergens })).join(' · '),
   };
 }

@@ -46,7 +46,7 @@ export function useBarcodeLookup(target: LogTarget): BarcodeLookup {
   const openResult = useEffectEvent(
     async (result: ScanResult, { digits }: ValidBarcode): Promise<LookupState> => {
       if (result.kind === 'unknown') {
-        navigator.navigate('ManualEntry', { ...target, barcode: digits });
+        navigator.navigate('ManualEntry', { ...target, barcode: digits, isProductUnknown: true });
       } else if (result.kind === 'food') {
         navigator.navigate('ScannedProduct', { ...target, ...result.food });
       } else if (result.ml === undefined) {

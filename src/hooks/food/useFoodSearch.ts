@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FoodSection } from '../../components/food/FoodSectionList';
+import type { CardSection } from '../../components/common/CardSectionList';
 import { buildDefaultItem } from '../../domain/catalog/catalogItem';
 import type { FoodContext } from '../../domain/catalog/food';
 import { searchFoods } from '../../domain/catalog/foodSearch';
-import { convertItem, excludeFoods } from '../../domain/food/loggableFood';
+import { convertItem, excludeFoods, type LoggableFood } from '../../domain/food/loggableFood';
 import {
   selectAuthoredFoodSearch,
   selectUserFoodSearch,
@@ -14,7 +14,7 @@ import { selectStoredRecents } from '../../store/recents/recentsSlice';
 import { useAppSelector } from '../useAppStore';
 
 /** Returns the matches among the user's foods, then those in the catalog. */
-export function useFoodSearch(query: string, context: FoodContext): FoodSection[] {
+export function useFoodSearch(query: string, context: FoodContext): CardSection<LoggableFood>[] {
   const { t } = useTranslation('logFood');
   // With later history, a food that was just added would move to another section.
   const [initialRecents] = useState(useAppSelector(selectStoredRecents));

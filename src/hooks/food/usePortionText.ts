@@ -1,26 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { roundToDecimals } from '../../domain/common/math';
-import type { FoodItem, Portion } from '../../domain/food/foodItem';
+import type { ItemAmount, Portion } from '../../domain/food/foodItem';
 import { formatKitchenFraction, inflectMeasureLabel } from '../../domain/portion/measureText';
-import { convertFromGrams, getItemPortion } from '../../domain/portion/portionAmount';
+import { convertToStandardUnit, getItemPortion } from '../../domain/portion/portionAmount';
 import { selectProfile } from '../../store/profile/profileSlice';
 import { useAppSelector } from '../useAppStore';
 import { useFormatters } from '../useFormatters';
 
 const QUANTITY_DECIMAL_COUNT = 2;
 
-/** Returns a formatter of an item's amount: "1 medium, 118 g", "6 oz" or "1½ bowls". */
-export function usePortionText(): (item: Pick<FoodItem, 'grams' | 'portion'>) => string {
+/** Returns a formatter of an item's amount: "1 medium, 118 g", "6 oz", "330 ml" or "1½ bowls". */
+export function usePortionText(): (item: ItemAmount) => string {
   const { t } = useTranslation('logFood');
   const { formatGrams, formatNumber } = useFormatters();
   const unitSystem = useAppSelector(state => selectProfile(state).units);
 
-  function formatWeight(grams: number): string {
-    const { quantity, label } = convertFromGrams(grams, unitSystem);
-    return label === 'oz'
-      ? t('portion.ounces', { amount: formatNumber(quantity, 1) })
-      : formatGrams(grams);
+  function formatSize(item: ItemAmount): string {
+    const { quantity, label } = convertToStandardUnit(item, unitSystem);
+    if (label === 'g') {
+      return formatGrams(quantity);
+    }
+    return t('portion.measure', {
+      quantity: formatNumber(quantity, label === 'ml' ? 0 : 1),
+      label: t(`portion.units.${label}`),
+    });
   }
 
   function formatMeasure({ quantity, label }: Portion): string {
@@ -33,11 +37,11 @@ export function usePortionText(): (item: Pick<FoodItem, 'grams' | 'portion'>) =>
   return item => {
     const portion = getItemPortion(item);
     if (!portion) {
-      return formatWeight(item.grams);
+      return formatSize(item);
     }
     const measure = formatMeasure(portion);
     return item.grams > 0
-      ? t('portion.measureWithWeight', { measure, weight: formatWeight(item.grams) })
+      ? t('portion.measureWithSize', { measure, size: formatSize(item) })
       : measure;
   };
 }

@@ -37,16 +37,22 @@ export function useManualEntry(
   const { showToast } = useToast();
   const logWithUndo = useLogWithUndo();
   const editedFood = useAppSelector(state => selectCustomFoodById(state, params.customFoodId));
-  const { form, previewItems } = useManualFoodForm({ ...params, editedFood });
+  const originalItem = editedFood?.item ?? params.productItem;
+  const { form, previewItems } = useManualFoodForm({
+    item: originalItem,
+    name: params.name,
+    barcode: editedFood?.barcode ?? params.barcode,
+  });
   const allergenCheck = useAllergenCheck(previewItems);
   const { isDirty, dirtyFields } = form.formState;
   const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
 
   async function saveValues({ barcode, shouldKeep, ...input }: ManualFoodValues): Promise<void> {
     // The field shows a rounded weight, so an unedited amount keeps its stored value.
-    const { grams, portion } = editedFood && !dirtyFields.amount ? editedFood.item : input.amount;
+    const { grams, isLiquid, portion } =
+      originalItem && !dirtyFields.amount ? originalItem : input.amount;
     const item = {
-      ...buildManualItem({ ...input, amount: { grams, portion } }),
+      ...buildManualItem({ ...input, amount: { grams, isLiquid, portion } }, originalItem),
       illustration: matchFood(input.name, 'meal')?.food.illustration,
     };
     if (editedFood) {

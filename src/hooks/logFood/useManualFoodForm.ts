@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { buildManualItem, type CustomFood } from '../../domain/food/customFood';
-import type { FoodItem } from '../../domain/food/foodItem';
+import { buildManualItem } from '../../domain/food/customFood';
+import type { FoodItem, ItemAmount } from '../../domain/food/foodItem';
 import { inflectMeasureLabel } from '../../domain/portion/measureText';
-import { convertFromGrams } from '../../domain/portion/portionAmount';
+import { convertToStandardUnit } from '../../domain/portion/portionAmount';
 import { selectProfile } from '../../store/profile/profileSlice';
 import { useAppSelector } from '../useAppStore';
 import { useFormatters } from '../useFormatters';
@@ -19,7 +19,8 @@ import {
 export type ManualFoodForm = UseFormReturn<ManualFoodFields, unknown, ManualFoodValues>;
 
 interface ManualFoodFormOptions {
-  editedFood: CustomFood | undefined;
+  /** The custom food or the product that supplies the initial values. */
+  item: FoodItem | undefined;
   name?: string;
   barcode?: string;
 }
@@ -31,18 +32,18 @@ interface ManualFoodFormState {
 }
 
 export function useManualFoodForm({
-  editedFood,
+  item,
   name = '',
   barcode = '',
 }: ManualFoodFormOptions): ManualFoodFormState {
   const { formatInputNumber } = useFormatters();
   const unitSystem = useAppSelector(state => selectProfile(state).units);
-  const item = editedFood?.item;
 
-  /** The inverse of parsePortionInput. */
-  function formatAmountInput({ grams, portion }: FoodItem): string {
-    const weight = convertFromGrams(grams, unitSystem);
-    return [portion, grams > 0 ? weight : undefined]
+  /** The inverse of parsePortionInput, which accepts a volume only without a household measure. */
+  function formatAmountInput(amount: ItemAmount): string {
+    const size = amount.grams > 0 ? convertToStandardUnit(amount, unitSystem) : undefined;
+    const parts = size && amount.isLiquid ? [size] : [amount.portion, size];
+    return parts
       .filter(part => part !== undefined)
       .map(
         ({ quantity, label }) =>
@@ -55,7 +56,7 @@ export function useManualFoodForm({
     resolver: zodResolver(useManualFoodSchema()),
     defaultValues: {
       name: item?.name ?? name,
-      barcode: editedFood?.barcode ?? barcode,
+      barcode,
       amount: item ? formatAmountInput(item) : '',
       kcal: formatInputNumber(item?.nutrients.kcal),
       proteinG: formatInputNumber(item?.nutrients.proteinG),
@@ -71,8 +72,10 @@ export function useManualFoodForm({
     name: ['name', 'allergenIds'],
   });
   const previewItems = useMemo(
-    () => [buildManualItem({ name: currentName, allergenIds, amount: { grams: 0 }, kcal: 0 })],
-    [currentName, allergenIds],
+    () => [
+      buildManualItem({ name: currentName, allergenIds, amount: { grams: 0 }, kcal: 0 }, item),
+    ],
+    [currentName, allergenIds, item],
   );
   return { form, previewItems };
 }

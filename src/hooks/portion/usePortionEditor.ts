@@ -67,13 +67,13 @@ export function usePortionEditor(
     }
   }
 
-  /** A number that was just typed applies to `unit`. Otherwise a weight converts and a measure starts at 1. */
+  /** A number that was just typed applies to `unit`. Otherwise a standard unit converts and a measure starts at 1. */
   function selectUnit(unit: PortionUnit): void {
     if (unit.label === input.unit.label) {
       return;
     }
     const quantity =
-      unit.kind === 'weight' ? (amount.quantity * amount.unit.scaleFactor) / unit.scaleFactor : 1;
+      unit.kind === 'standard' ? (amount.quantity * amount.unit.scaleFactor) / unit.scaleFactor : 1;
     applyInput({ text: input.isTyped ? input.text : formatInputNumber(quantity), unit });
   }
 

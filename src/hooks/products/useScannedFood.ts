@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MealSlot } from '../../domain/diary/mealSlot';
 import type { FoodItem } from '../../domain/food/foodItem';
@@ -22,23 +21,19 @@ interface ScannedFoodState {
 }
 
 export function useScannedFood(params: BarcodeRouteParams['ScannedProduct']): ScannedFoodState {
-  const { t } = useTranslation('barcode');
   const navigator = useNavigator();
   const logWithUndo = useLogWithUndo();
   const [slot, setSlot] = useMealSlot(params.slot);
   const [item, setItem] = useState(params.item);
   const [isAmountValid, setIsAmountValid] = useState(true);
   const allergenCheck = useAllergenCheck(useMemo(() => [params.item], [params.item]));
-  // A product name is long and already the screen's title, so the warnings do not repeat it.
-  const itemNames = [t('product.genericName')];
-  const warnings = allergenCheck.warnings.map(warning => ({ ...warning, itemNames }));
   const { barcode, date } = params;
   const food: LoggableFood = { name: item.name, source: 'barcode', items: [item], barcode };
 
   return {
     food,
     slot,
-    allergenCheck: { ...allergenCheck, warnings },
+    allergenCheck,
     canSave: isAmountValid && !allergenCheck.isBlocking,
     setSlot,
     changePortion(nextItem) {

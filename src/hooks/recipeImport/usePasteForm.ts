@@ -19,7 +19,7 @@ const QUOTED_LENGTH = 30;
 
 export interface PasteForm {
   control: Control<{ recipe: string }, unknown, { recipe: RecipeText }>;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   discardDialog: ReactElement | undefined;
 }
 
@@ -58,5 +58,5 @@ export function usePasteForm(onSubmit: (recipe: RecipeText) => void): PasteForm 
   // A later screen of the import closes this one too, after it has saved the text.
   const isFocused = useIsFocused();
   const { discardDialog } = useDiscardGuard(formState.isDirty && isFocused);
-  return { control, discardDialog, submit: handleSubmit(({ recipe }) => onSubmit(recipe)) };
+  return { control, discardDialog, submitForm: handleSubmit(({ recipe }) => onSubmit(recipe)) };
 }

@@ -5,8 +5,8 @@ import type { LogTarget } from '../../domain/diary/entryLocation';
 import type { FoodItem } from '../../domain/food/foodItem';
 import { convertToRecipe, type RecipeDraft } from '../../domain/recipeImport/recipeDraft';
 import { listRecipeItems } from '../../domain/recipes/recipeItem';
-import { logFood, removeDiaryRecord } from '../../store/diary/diaryThunks';
 import { recipeRemoved, recipeSaved, selectUserRecipe } from '../../store/recipes/recipesSlice';
+import { useLogWithUndo } from '../allergens/useLogWithUndo';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useNavigator } from '../useNavigator';
@@ -26,6 +26,7 @@ export function useRecipeActions(draft: RecipeDraft, onClose: () => void): Recip
   const { showToast } = useToast();
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
+  const logWithUndo = useLogWithUndo();
   const storedRecipe = useAppSelector(state => selectUserRecipe(state, draft.id));
   const [baselineDraft, setBaselineDraft] = useState(draft);
   const hasChanges = draft !== baselineDraft;
@@ -52,23 +53,17 @@ export function useRecipeActions(draft: RecipeDraft, onClose: () => void): Recip
     },
     async logServings(item, target) {
       const edited = listRecipeItems(draft).some(ingredientItem => ingredientItem.edited);
-      const record = await dispatch(
-        logFood({
-          ...target,
-          source: 'recipe',
-          items: [{ ...item, edited }],
-          confidence: draft.confidence,
-        }),
-      );
+      await logWithUndo({
+        ...target,
+        source: 'recipe',
+        items: [{ ...item, edited }],
+        confidence: draft.confidence,
+      });
       // The entry does not save the edits of a stored recipe, so the guard still asks about them.
       if (saveStatus !== 'changed') {
         disableGuard();
       }
       navigator.popToTop();
-      showToast({
-        message: t('result.loggedToast', { name: record.name }),
-        onUndo: () => dispatch(removeDiaryRecord({ collection: 'foods', record })),
-      });
     },
   };
 }

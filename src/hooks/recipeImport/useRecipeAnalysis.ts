@@ -22,7 +22,7 @@ export interface RecipeAnalysis {
   consentStatus: 'asking' | 'declined' | undefined;
   /** The failure of the last request. */
   error: FunctionError | undefined;
-  analyse: () => Promise<void>;
+  analyseRecipe: () => Promise<void>;
   acceptConsent: () => Promise<void>;
   declineConsent: () => void;
   estimateOnDevice: () => Promise<void>;
@@ -79,7 +79,7 @@ export function useRecipeAnalysis(): RecipeAnalysis {
     consentStatus,
     error,
     isAnalysing: formState.isSubmitting,
-    analyse: resolvedLines ? estimateOnDevice : analyseOnServer,
+    analyseRecipe: resolvedLines ? estimateOnDevice : analyseOnServer,
     acceptConsent() {
       setConsentStatus(undefined);
       return requestAnalysis();

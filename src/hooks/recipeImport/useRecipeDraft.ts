@@ -26,8 +26,8 @@ export function useRecipeDraft(initialDraft: RecipeDraft): RecipeDraftEditor {
   const formatPortion = usePortionText();
   const [draft, setDraft] = useState(initialDraft);
 
-  function formatMeasure({ grams, portion }: FoodItem): string {
-    return formatPortion(portion ? { grams: 0, portion } : { grams });
+  function formatMeasure({ grams, isLiquid, portion }: FoodItem): string {
+    return formatPortion(portion ? { grams: 0, portion } : { grams, isLiquid });
   }
 
   function updateIngredients(update: (ingredients: DraftIngredient[]) => DraftIngredient[]): void {

@@ -15,7 +15,7 @@ interface SearchResult {
 }
 
 export interface RecipeSearch extends SearchResult {
-  retry: () => void;
+  retrySearch: () => void;
 }
 
 function buildFailure(error: unknown): SearchResult {
@@ -46,10 +46,10 @@ export function useRecipeSearch(query: string): RecipeSearch {
     };
   }, [functions, query, isOnline, isCurrent]);
 
-  const retry = (): void => setResult(undefined);
+  const retrySearch = (): void => setResult(undefined);
   if (isCurrent) {
-    return { ...result, retry };
+    return { ...result, retrySearch };
   }
   const pendingStatus = isOnline ? 'loading' : 'offline';
-  return { status: query === '' ? 'idle' : pendingStatus, recipes: [], retry };
+  return { status: query === '' ? 'idle' : pendingStatus, recipes: [], retrySearch };
 }

@@ -1,4 +1,5 @@
 import type { LogTarget } from '../../domain/diary/entryLocation';
+import type { FoodItem } from '../../domain/food/foodItem';
 import { LogFoodScreen } from '../../screens/logFood/LogFoodScreen';
 import { ManualEntryScreen } from '../../screens/logFood/ManualEntryScreen';
 import { FULL_SCREEN_OPTIONS, GUARDED_SHEET_OPTIONS, type RouteConfig } from '../routeConfig';
@@ -6,8 +7,12 @@ import { FULL_SCREEN_OPTIONS, GUARDED_SHEET_OPTIONS, type RouteConfig } from '..
 export type LogFoodRouteParams = {
   LogFood: LogTarget;
   ManualEntry: LogTarget & {
-    /** The code of a product that was not found; the food is remembered under it. */
+    /** The code under which the food is stored. */
     barcode?: string;
+    /** Whether the lookup of `barcode` returned no product, as opposed to failing. */
+    isProductUnknown?: boolean;
+    /** The catalog's item for `barcode`, which the form starts from and the user corrects. */
+    productItem?: FoodItem;
     /** The initial text of the name field. */
     name?: string;
     /** Edits this custom food instead of logging a new one. */

@@ -104,7 +104,7 @@ describe('one-tap logging', () => {
     const recipe = { id: 'chilli', title: 'Chilli', servings: 4, ingredients, instructions: '' };
     const { getEntries } = await openSheet({ slices: { recipes: { recipes: [recipe] } } });
 
-    await pressControl('radio', 'My recipes');
+    await pressControl('radio', 'Recipes');
     await pressButton('Add Chilli');
 
     expect(getEntries()).toMatchObject([{ source: 'recipe', totals: { kcal: 300 } }]);

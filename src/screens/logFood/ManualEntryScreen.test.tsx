@@ -91,7 +91,7 @@ test('offers saving only after the warning for a selected allergen is acknowledg
 });
 
 test('stores the food under the prefilled barcode when the product was not found', async () => {
-  const { store } = await openFilledForm({}, { barcode: BARCODE });
+  const { store } = await openFilledForm({}, { barcode: BARCODE, isProductUnknown: true });
   expect(screen.getByText('Product not found')).toBeOnTheScreen();
   expect(screen.getByLabelText('Barcode')).toHaveDisplayValue(BARCODE);
 

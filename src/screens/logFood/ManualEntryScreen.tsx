@@ -38,7 +38,7 @@ export function ManualEntryScreen(): ReactElement {
         // Both together would leave no room for the form above the keyboard of a small phone.
         allergenCheck.isBlocking ? (
           <Column fill>
-            <AllergenBanner check={allergenCheck} />
+            <AllergenBanner isSingleFood check={allergenCheck} />
           </Column>
         ) : (
           <Button
@@ -55,7 +55,7 @@ export function ManualEntryScreen(): ReactElement {
       {!isEditing && <FastConflictNotice items={previewItems} date={params.date} />}
       <ManualNutrientFields form={form} />
       <ManualAllergenField form={form} />
-      {!allergenCheck.isBlocking && <AllergenBanner check={allergenCheck} />}
+      {!allergenCheck.isBlocking && <AllergenBanner isSingleFood check={allergenCheck} />}
       {!isEditing && <ManualLogOptions form={form} slot={slot} onSlotChange={setSlot} />}
       {discardDialog}
     </ScrollScreen>

@@ -36,7 +36,7 @@ export function ScannedProductScreen(): ReactElement {
         </>
       }
     >
-      <AllergenBanner check={allergenCheck} />
+      <AllergenBanner isSingleFood check={allergenCheck} />
       <FastConflictNotice items={food.items} date={date} />
       <OtherDateBadge date={date} />
       <Row gap="md">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConsentSheet } from '../../components/analysis/ConsentSheet';
@@ -6,17 +6,19 @@ import { ScrollScreen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import { SkeletonList } from '../../components/common/Skeleton';
-import { IngredientLineList } from '../../components/recipeImport/IngredientLineList';
 import { RecipeAnalysisBanner } from '../../components/recipeImport/RecipeAnalysisBanner';
 import { RecipeAnalysisButtons } from '../../components/recipeImport/RecipeAnalysisButtons';
 import { RecipeDetailsFields } from '../../components/recipeImport/RecipeDetailsFields';
 import { RecipeMethod } from '../../components/recipeImport/RecipeMethod';
+import { IngredientTable } from '../../components/recipes/IngredientTable';
+import { parseIngredientLine } from '../../domain/ingredients/parseLine';
 import { useRecipeAnalysis } from '../../hooks/recipeImport/useRecipeAnalysis';
 import { useRouteParams } from '../../hooks/useNavigator';
 
 export function RecipeReviewScreen(): ReactElement {
   const { t } = useTranslation('recipeImport');
   const { ingredientLines, instructions } = useRouteParams<'RecipeReview'>().source;
+  const ingredients = useMemo(() => ingredientLines.map(parseIngredientLine), [ingredientLines]);
   const analysis = useRecipeAnalysis();
   return (
     <ScrollScreen
@@ -34,7 +36,7 @@ export function RecipeReviewScreen(): ReactElement {
         {analysis.isAnalysing ? (
           <SkeletonList rowCount={5} />
         ) : (
-          <IngredientLineList lines={ingredientLines} />
+          <IngredientTable ingredients={ingredients} />
         )}
       </Section>
       <RecipeMethod instructions={instructions} />

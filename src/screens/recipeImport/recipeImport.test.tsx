@@ -198,7 +198,7 @@ describe('result', () => {
 
     await pressButton('Log a serving');
     await enterText('Amount', '2');
-    await pressButton('Save to dinner');
+    await pressButton('Add to dinner');
 
     expect(getEntries(YESTERDAY)).toMatchObject([
       { name: 'Syrup', source: 'recipe', slot: 'dinner', confidence: 0.9, totals: { kcal: 774 } },
@@ -256,7 +256,7 @@ describe('saved recipe', () => {
     });
     const { getEntries, getRecipes } = await openSavedRecipe(recipe);
     await pressButton('Log a serving');
-    await pressButton('Save to lunch');
+    await pressButton('Add to lunch');
 
     await navigateTo('ImportRecipe', { date: TODAY, recipeId: recipe.id });
     await pressButton('Edit Stew, 100 g');
