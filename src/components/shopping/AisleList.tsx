@@ -35,7 +35,7 @@ export function AisleList({ weekStart, list, onEdit }: AisleListProps): ReactEle
         data: rows,
       }))}
       getKey={row => row.item.id}
-      renderRow={row => <ShoppingItemRow row={row} onEdit={() => onEdit(row)} />}
+      renderRow={row => <ShoppingItemRow row={row} onEdit={onEdit} />}
       header={isEmpty ? undefined : <ShoppingSummary weekStart={weekStart} list={list} />}
       footer={isEmpty ? undefined : <PriceNote />}
       emptyState={

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { isItemObtained } from '../../domain/shopping/shoppingItem';
@@ -15,13 +16,24 @@ import { Touchable } from '../common/Touchable';
 
 interface ShoppingItemRowProps {
   row: ShoppingRow;
-  onEdit: () => void;
+  onEdit: (row: ShoppingRow) => void;
 }
 
-export function ShoppingItemRow({
-  row: { item, line, previousQuantity },
+/** Checking one item rebuilds every ShoppingRow, so rows are compared by value. */
+function arePropsEqual(previous: ShoppingItemRowProps, next: ShoppingItemRowProps): boolean {
+  return (
+    previous.onEdit === next.onEdit &&
+    previous.row.previousQuantity === next.row.previousQuantity &&
+    shallowEqual(previous.row.item, next.row.item) &&
+    shallowEqual(previous.row.line, next.row.line)
+  );
+}
+
+export const ShoppingItemRow = memo(function ShoppingItemRow({
+  row,
   onEdit,
 }: ShoppingItemRowProps): ReactElement {
+  const { item, line, previousQuantity } = row;
   const { t } = useTranslation('shopping');
   const dispatch = useAppDispatch();
   const { formatMoney } = useFormatters();
@@ -68,7 +80,7 @@ export function ShoppingItemRow({
       </Touchable>
       <Touchable
         aria-label={t('row.edit', { name: item.name, price: priceText })}
-        onPress={onEdit}
+        onPress={() => onEdit(row)}
         style={styles.price}
       >
         <AppText variant="caption" tone="textMuted">
@@ -78,7 +90,7 @@ export function ShoppingItemRow({
       </Touchable>
     </Row>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   checkbox: {
