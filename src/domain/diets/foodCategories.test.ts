@@ -1,4 +1,6 @@
 import { buildItem } from '../../../dev/sampleData/builders';
+import { buildUserRecipe } from '../../../test/support/planBuilders';
+import { buildRecipeItem } from '../recipes/recipeItem';
 
 import { getDietExclusions } from './dietRules';
 import { detectFoodCategories } from './foodCategories';
@@ -47,6 +49,21 @@ test('detects a category in the ingredient list', () => {
   const item = buildItem({ name: 'Pea soup', ingredientsText: 'peas, onion, beef stock' });
 
   expect(detectFoodCategories(item)).toEqual(['meat']);
+});
+
+test.each([
+  ['Hummus wraps', '4 whole wheat tortillas', []],
+  ['Hummus wraps', '4 wholemeal wraps', []],
+  ['Tomato pasta', '300 g wholemeal pasta', []],
+  ['Tomato pasta', '300 g wholewheat spaghetti', []],
+  ['Beans and rice', '1 cup brown rice', []],
+  ['Banana sorbet', '3 bananas', []],
+  ['Tomato pasta', '300 g spaghetti', ['refined_grain']],
+  ['Fried plantain', '2 plantains', ['fried']],
+])('the recipe "%s" with "%s" has the categories %j', (title, line, expected) => {
+  expect(detectFoodCategories(buildRecipeItem(buildUserRecipe(title, [line]), 1))).toEqual(
+    expected,
+  );
 });
 
 test('merges the exclusions of several preferences', () => {

@@ -37,10 +37,26 @@ const matchCategoryTerms = createTermMatcher({
   alcohol: ALCOHOL_TERMS,
 });
 
+/** A title such as "wraps" or "sorbet" implies these, but only the ingredients establish them. */
+const INGREDIENT_ONLY_CATEGORIES: readonly FoodCategory[] = ['refined_grain', 'added_sugar'];
+
+function matchItemTerms(item: FoodItem): ReturnType<typeof matchCategoryTerms> {
+  const detections = matchCategoryTerms(getItemText(item));
+  if (item.nutrientSource !== 'recipe' || !item.ingredientsText) {
+    return detections;
+  }
+  const { ingredientsText } = item;
+  return detections.filter(
+    ({ id }) =>
+      !INGREDIENT_ONLY_CATEGORIES.includes(id) ||
+      matchCategoryTerms(ingredientsText).some(detection => detection.id === id),
+  );
+}
+
 /** Returns the categories of `item`. Level `may_contain` does not break a diet or a fast. */
 export function detectFoodCategories(item: FoodItem): FoodCategory[] {
   const categories = [
-    ...matchCategoryTerms(getItemText(item)),
+    ...matchItemTerms(item),
     ...detectItemAllergens([item]).map(tag => ({ ...tag, id: CATEGORY_BY_ALLERGEN[tag.id] })),
   ]
     .filter(detection => detection.level === 'contains')
