@@ -56,6 +56,13 @@ describe('budget', () => {
     ).toBeLessThanOrEqual(13_500);
   });
 
+  test.each([0, 1, 2])('cooks no dinner on consecutive days to save money with seed %i', seed => {
+    const week = generateWeek(buildWeekRequest({ seed, budgetPerWeek: 0 }), familyContext);
+
+    const dinnerIds = week.meals.filter(meal => meal.slot === 'dinner').map(meal => meal.recipeId);
+    expect(dinnerIds.filter((id, index) => id === dinnerIds[index + 1])).toEqual([]);
+  });
+
   test('reports cost minus budget as the shortfall when the budget cannot be met', () => {
     const week = generateWeek(buildWeekRequest({ budgetPerWeek: 2000 }), familyContext);
 
@@ -242,18 +249,29 @@ describe('recipe shortage', () => {
 });
 
 describe('user recipes', () => {
-  function generateWithOnlyDinner(lines) {
+  function generateWithOnlyDinner(lines, allergies = []) {
     const recipes = filterRecipes(
       buildRecipeIndex([buildUserRecipe('own', lines)]),
       ({ recipe, slots }) => recipe.id === 'own' || !slots.includes('dinner'),
     );
-    return generateWeek(buildWeekRequest(), buildPlanContext({ recipes }));
+    return generateWeek(buildWeekRequest(), buildPlanContext({ recipes, allergies }));
   }
 
   test('plans a main meal of the user', () => {
     expect(listRecipeIds(generateWithOnlyDinner(['200 g venison', '300 g potatoes']))).toContain(
       'own',
     );
+  });
+
+  test.each([
+    ['peanut', '2 tbsp peanut butter'],
+    ['sesame', '1 tbsp tahini'],
+    ['kiwi', '2 kiwis'],
+  ])('does not plan a recipe that triggers the allergy %s with "%s"', (allergy, line) => {
+    const lines = ['200 g venison', '300 g potatoes', line];
+
+    expect(listRecipeIds(generateWithOnlyDinner(lines))).toContain('own');
+    expect(listRecipeIds(generateWithOnlyDinner(lines, [allergy]))).not.toContain('own');
   });
 
   test('reports an ingredient without a price', () => {

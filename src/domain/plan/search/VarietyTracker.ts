@@ -7,6 +7,8 @@ const ADJACENT_DAY_PENALTY = 1.5;
 
 interface RepeatRule {
   maxCookCount: number;
+  /** The least number of days between two dates on which the recipe is cooked. */
+  minIntervalDays: number;
   /** Added for each other time that the recipe is cooked. */
   recipePenalty: number;
   /** Added for each other dish that has the same main food. */
@@ -17,12 +19,14 @@ interface RepeatRule {
 
 const MAIN_MEAL_RULE: RepeatRule = {
   maxCookCount: 2,
+  minIntervalDays: 3,
   recipePenalty: 10,
   foodPenalty: 0.6,
   nearbyFoodPenalty: 2,
 };
 const SMALL_MEAL_RULE: RepeatRule = {
   maxCookCount: 3,
+  minIntervalDays: 1,
   recipePenalty: 0.6,
   foodPenalty: 0.15,
   nearbyFoodPenalty: 0.5,
@@ -87,7 +91,7 @@ export class VarietyTracker {
   ): number {
     const exceededLimitCount =
       Math.max(0, dayIndexes.length + 1 - rule.maxCookCount) +
-      Number(dayIndexes.includes(dayIndex)) +
+      Number(dayIndexes.some(other => Math.abs(other - dayIndex) < rule.minIntervalDays)) +
       Number(this.dayIndexesByTitle.size < this.minRecipeCount);
     const isAdjacent = dayIndexes.includes(dayIndex - 1) || dayIndexes.includes(dayIndex + 1);
     return (
