@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildEntry, buildWaterEntry, TODAY, TOMORROW } from '../dev/sampleData/builders';
 import {
   advanceTime,
+  enterText,
   pressButton,
   pressControl,
   relaunchApp,
@@ -146,4 +147,29 @@ test('shows the recovery screen after a render error and returns to Home on Try 
   await advanceTime();
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+describe('a double tap on a footer button', () => {
+  test('saves one entry while the first save is pending', async () => {
+    await renderApp();
+    await pressButton('Log food');
+    await enterText(/^Search/, '450');
+    const button = screen.getByRole('button', { name: 'Add to lunch' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(getCalorieRing()).toHaveAccessibilityValue({ text: '450 of 2,100 kcal' });
+  });
+
+  test('runs a synchronous action once', async () => {
+    const { store } = await renderApp();
+    await pressControl('tab', 'Plan');
+
+    await pressButton(/^Generate/);
+    await userEvent.press(screen.getByRole('button', { name: /^Generate/ }));
+
+    expect(store.getState().plan.generationCount).toBe(1);
+  });
 });

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/common/Footer';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { openRuntime } from '../../src/store/runtime';
 
@@ -37,7 +38,9 @@ export function getCurrentRouteName() {
   return navigationRef.getCurrentRoute()?.name;
 }
 
+/** Waits first, so that the press is not the second tap of a double tap. */
 export async function pressControl(role: string, name: string | RegExp) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await userEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
 }

@@ -13,6 +13,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { Banner } from './Banner';
 import { BottomInset } from './BottomInset';
 import { Button } from './Button';
+import { Footer } from './Footer';
 import { Column, Row } from './Layout';
 import { ModalLayer } from './ModalLayer';
 import { SheetHeader } from './SheetHeader';
@@ -92,11 +93,7 @@ export function BottomSheet({
               </Row>
             </Column>
           )}
-          {Boolean(footer) && !isConfirmingClose && (
-            <Row gap="sm" wrap align="stretch" style={styles.footer}>
-              {footer}
-            </Row>
-          )}
+          {Boolean(footer) && !isConfirmingClose && <Footer style={styles.footer}>{footer}</Footer>}
           <BottomInset />
         </Animated.View>
       </SafeAreaView>

@@ -9,7 +9,7 @@ import type { ColorToken } from '../../constants/themes';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 import { BottomInset } from './BottomInset';
-import { Row } from './Layout';
+import { Footer } from './Footer';
 import { StorageBanner } from './StorageBanner';
 import { ToastHost } from './ToastHost';
 
@@ -62,11 +62,7 @@ export function Screen({
           {children}
           <ToastHost />
         </View>
-        {Boolean(footer) && (
-          <Row gap="sm" wrap align="stretch" style={styles.footer}>
-            {footer}
-          </Row>
-        )}
+        {Boolean(footer) && <Footer style={styles.footer}>{footer}</Footer>}
       </SafeAreaView>
       {!isTab && <BottomInset />}
     </SafeAreaProvider>

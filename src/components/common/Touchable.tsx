@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,6 +9,9 @@ import {
 } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+/** Called for each press of a descendant Touchable. */
+export const PressListenerContext = createContext<(() => void) | undefined>(undefined);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -24,11 +27,13 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const navigation = useContext(NavigationContext);
+  const notifyPress = useContext(PressListenerContext);
   const runAction = useAsyncAction(onPress);
 
   function handlePress(): void {
     // A screen stays touchable during its exit transition, after it has lost focus.
     if (navigation?.isFocused() ?? true) {
+      notifyPress?.();
       runAction();
     }
   }
