@@ -30,7 +30,7 @@ const manifestFormat = { schema: z.object({ createdAt: timestampSchema }) };
 const checksumFormat = { schema: z.int() };
 
 type BackupManifest = z.infer<typeof manifestFormat.schema>;
-type FileCallback = (path: string, base64: string) => Promise<void>;
+export type FileCallback = (path: string, base64: string) => Promise<void>;
 
 export function assertBackupSize(sizeBytes: number, maxBytes = MAX_BACKUP_BYTES): void {
   if (sizeBytes > maxBytes) {

@@ -15,8 +15,10 @@ import { addLocalDays } from '../../domain/common/dates';
 import { writeBackupArchive } from '../../storage/backup/backupArchive';
 import { commitRestore, completeDataReplacement } from '../../storage/dataReplacement';
 import { deleteAllData } from '../../storage/deleteAllData';
+import { updateProfile } from '../profile/profileThunks';
 import { openRuntime } from '../runtime';
 
+import { exportBackup } from './exportThunks';
 import { stageBackup } from './restoreThunks';
 
 function buildPhoneData(name, date) {
@@ -108,6 +110,22 @@ test('restoring the same file twice creates no duplicates', async () => {
   await restoreBackup(services, backup.content);
 
   expect(await readUserData(services)).toEqual(await readUserData(backup.services));
+});
+
+test('a backup of a diary with an empty photo file restores its entries', async () => {
+  const backup = await createBackup({ ...BACKUP_DATA, files: { 'photos/backup.jpg': '' } });
+  const { services } = await createPhone();
+
+  await restoreBackup(services, backup.content);
+
+  expect((await readUserData(services)).days).toEqual((await readUserData(backup.services)).days);
+});
+
+test('an export fails when a slice violates its schema', async () => {
+  const { store } = await openTestStore();
+  store.dispatch(updateProfile({ householdSize: 0 }));
+
+  await expect(store.dispatch(exportBackup())).rejects.toThrow('householdSize');
 });
 
 test.each([true, false])(

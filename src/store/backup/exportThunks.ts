@@ -4,7 +4,12 @@ import { removeDuplicates } from '../../domain/common/arrays';
 import type { MonthKey } from '../../domain/common/dates';
 import { buildDiaryCsvHeader, buildDiaryCsvRows } from '../../domain/diary/diaryCsv';
 import type { DiaryMonth } from '../../domain/diary/diaryDay';
-import { encodeBackupFile, writeBackupArchive } from '../../storage/backup/backupArchive';
+import type { FileSystem } from '../../services/fileSystem.service';
+import {
+  encodeBackupFile,
+  writeBackupArchive,
+  type FileCallback,
+} from '../../storage/backup/backupArchive';
 import { diaryMonthFormat, listDiaryMonths } from '../../storage/diaryFiles';
 import { getDiaryMonthPath, getSlicePath, TEMPORARY_DIRECTORY } from '../../storage/paths';
 import { selectToday } from '../device/deviceSlice';
@@ -43,6 +48,8 @@ function shareNewFile(
   return async (_dispatch, _getState, { services: { fileSystem, sharing } }) => {
     const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
     try {
+      // `writeFile` appends, so it must not find the file of an earlier export.
+      await fileSystem.deletePath(path);
       await writeFile(path);
       await sharing.shareFile({ path, mimeType });
     } finally {
@@ -55,29 +62,41 @@ function listPhotoPaths(month: DiaryMonth): string[] {
   return Object.values(month).flatMap(day => day.foods.flatMap(entry => entry.photoUri ?? []));
 }
 
+/** Skips a missing photo, and an empty one, whose entry would make the archive unreadable. */
+async function addPhotos(
+  fileSystem: FileSystem,
+  photoPaths: string[],
+  addFile: FileCallback,
+): Promise<void> {
+  for (const path of photoPaths) {
+    const base64 = (await fileSystem.hasPath(path)) ? await fileSystem.readBase64(path) : '';
+    if (base64 !== '') {
+      await addFile(path, base64);
+    }
+  }
+}
+
 export function exportBackup(): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { clock, fileSystem } }) => {
     const state = getState();
 
-    async function addFiles(
-      addFile: (path: string, base64: string) => Promise<void>,
-    ): Promise<void> {
+    async function addFiles(addFile: FileCallback): Promise<void> {
       for (const name of BACKUP_SLICE_NAMES) {
+        // One invalid slice would make a restore reject the whole backup.
+        SLICE_FORMATS[name].schema.parse(state[name]);
         await addFile(
           getSlicePath(name),
           encodeBackupFile<unknown>(SLICE_FORMATS[name], state[name]),
         );
       }
+      const photoPaths: string[] = [];
       await dispatch(
-        visitDiaryMonths(async (month, monthKey) => {
-          await addFile(getDiaryMonthPath(monthKey), encodeBackupFile(diaryMonthFormat, month));
-          for (const photoPath of listPhotoPaths(month)) {
-            if (await fileSystem.hasPath(photoPath)) {
-              await addFile(photoPath, await fileSystem.readBase64(photoPath));
-            }
-          }
+        visitDiaryMonths((month, monthKey) => {
+          photoPaths.push(...listPhotoPaths(month));
+          return addFile(getDiaryMonthPath(monthKey), encodeBackupFile(diaryMonthFormat, month));
         }),
       );
+      await addPhotos(fileSystem, removeDuplicates(photoPaths), addFile);
     }
 
     const manifest = { createdAt: clock.getNow().toISOString() };

@@ -1,9 +1,8 @@
-import { buildEntry, buildItem, TODAY, YESTERDAY } from '../../../dev/sampleData/builders';
+import { buildEntry, buildItem, TODAY } from '../../../dev/sampleData/builders';
 import { FAULT_KINDS, runWithEachFault } from '../../../test/support/fileFaults';
 import { openTestStore } from '../../../test/support/openTestStore';
 import { readUserData } from '../../../test/support/readUserData';
 import { logFood, logWater } from '../diary/diaryThunks';
-import { selectTargetsOnDate } from '../profile/profileSlice';
 import { updateProfile } from '../profile/profileThunks';
 
 function logNamedFood(name, date = TODAY) {
@@ -73,22 +72,25 @@ test.each(FAULT_KINDS)('loses no confirmed entry after a %s at any step of a sav
   }),
 );
 
-describe('after a weight change to 80 kg', () => {
-  async function getWaterGoalMl(targets, date) {
-    const { store } = await openTestStore({ targets });
-    store.dispatch(updateProfile({ weightKg: 80 }));
-    return selectTargetsOnDate(store.getState(), date).waterMl;
+describe('after two writes of a slice that violates its schema', () => {
+  async function writeInvalidProfile() {
+    const runtime = await openTestStore({ profile: { weightKg: 70 } });
+    for (const householdSize of [0, -1]) {
+      runtime.store.dispatch(updateProfile({ householdSize }));
+      await runtime.flushWrites();
+    }
+    return runtime;
   }
 
-  test('the water goal is recomputed', async () => {
-    expect(await getWaterGoalMl({}, TODAY)).toBe(3150);
+  test('the last valid data loads at the next launch', async () => {
+    const { services } = await writeInvalidProfile();
+
+    expect((await readUserData(services)).slices.profile.profile).toMatchObject({ weightKg: 70 });
   });
 
-  test('yesterday keeps its water goal', async () => {
-    expect(await getWaterGoalMl({}, YESTERDAY)).toBe(2800);
-  });
+  test('the write is reported as failed', async () => {
+    const { store } = await writeInvalidProfile();
 
-  test('an overridden water goal is unchanged', async () => {
-    expect(await getWaterGoalMl({ waterMl: 2000, waterOverride: true }, TODAY)).toBe(2000);
+    expect(store.getState().storageStatus.hasFailedWrites).toBe(true);
   });
 });

@@ -1,9 +1,13 @@
 import { diaryMonthFormat } from '../../storage/diaryFiles';
-import type { FileFormat } from '../../storage/fileFormat';
 import type { JsonStorage } from '../../storage/jsonStorage';
 import { getDiaryMonthPath, getSlicePath } from '../../storage/paths';
 import type { WriteQueue } from '../../storage/writeQueue';
-import { PERSISTED_SLICE_NAMES, SLICE_FORMATS, type PersistedState } from '../rootReducer';
+import {
+  PERSISTED_SLICE_NAMES,
+  SLICE_FORMATS,
+  type PersistedSliceName,
+  type PersistedState,
+} from '../rootReducer';
 import type { AppStore } from '../storeTypes';
 
 /** Reads every slice that has a file. */
@@ -23,8 +27,16 @@ export function subscribeToPersistence(
   storage: JsonStorage,
   writeQueue: WriteQueue,
 ): void {
-  function scheduleWrite(path: string, format: FileFormat<unknown>, data: unknown): void {
-    writeQueue.scheduleWrite(path, () => storage.writeFile(path, format, data));
+  function scheduleSliceWrite(name: PersistedSliceName, data: unknown): void {
+    const path = getSlicePath(name);
+    writeQueue.scheduleWrite(path, async () => {
+      // Invalid data must not replace a readable file. `recents` is exempt for speed: it is
+      // rewritten with each entry, and holds only copies of validated diary records.
+      if (name !== 'recents') {
+        SLICE_FORMATS[name].schema.parse(data);
+      }
+      await storage.writeFile<unknown>(path, SLICE_FORMATS[name], data);
+    });
   }
 
   let previousState = store.getState();
@@ -32,14 +44,15 @@ export function subscribeToPersistence(
     const state = store.getState();
     for (const name of PERSISTED_SLICE_NAMES) {
       if (state[name] !== previousState[name]) {
-        scheduleWrite(getSlicePath(name), SLICE_FORMATS[name], state[name]);
+        scheduleSliceWrite(name, state[name]);
       }
     }
     for (const [monthKey, month] of Object.entries(state.diary.months)) {
       // A month without a previous value has just been read from its file.
       const previousMonth = previousState.diary.months[monthKey];
       if (previousMonth && month !== previousMonth) {
-        scheduleWrite(getDiaryMonthPath(monthKey), diaryMonthFormat, month);
+        const path = getDiaryMonthPath(monthKey);
+        writeQueue.scheduleWrite(path, () => storage.writeFile(path, diaryMonthFormat, month));
       }
     }
     previousState = state;
