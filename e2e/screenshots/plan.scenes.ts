@@ -118,6 +118,7 @@ defineScenes('plan', {
     },
   },
   meal: { data, stressData, route: MEAL_ROUTE },
+  'meal-missing': { data: emptyData, route: MEAL_ROUTE },
   'meal-note-only': {
     data: {
       slices: {
@@ -152,6 +153,7 @@ defineScenes('plan', {
   'shopping-own-item': { data, route: LIST_ROUTE, prepare: clickButtons('Add an item') },
   'templates-empty': { data: emptyData, route: TEMPLATES_ROUTE },
   templates: { data, stressData, route: TEMPLATES_ROUTE },
+  'template-applied': { data, route: TEMPLATES_ROUTE, prepare: clickButtons(/^Use on/) },
   'template-schedule': {
     data,
     route: TEMPLATES_ROUTE,

@@ -25,7 +25,7 @@ export function FastExclusionGrid({
           {exclusions.map(category => (
             <Row key={category} gap="sm" style={styles.cell}>
               <Illustration name={CATEGORY_ILLUSTRATIONS[category]} size={24} />
-              <AppText variant="caption" weight="semibold">
+              <AppText fill variant="caption" weight="semibold">
                 {t(`categories.${category}`)}
               </AppText>
             </Row>

@@ -9,7 +9,6 @@ import {
 } from '../../domain/plan/plannedMeal';
 import { usePlanFormatters } from '../../hooks/plan/usePlanFormatters';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormatters } from '../../hooks/useFormatters';
 import { selectPortionFactors } from '../../store/household/householdSelectors';
 import { selectPlannedMeals } from '../../store/plan/planSlice';
 import { Banner } from '../common/Banner';
@@ -17,15 +16,10 @@ import { Banner } from '../common/Banner';
 /** States when `meal` is cooked, or how much of it to keep for a later meal. */
 export function LeftoverBanners({ meal }: { meal: PlannedMeal }): ReactElement {
   const { t } = useTranslation('plan');
-  const { formatDate } = useFormatters();
-  const { formatServings, formatSlotWord } = usePlanFormatters();
+  const { formatLocation, formatServings } = usePlanFormatters();
   const meals = useAppSelector(selectPlannedMeals);
   const portionFactors = useAppSelector(selectPortionFactors);
   const source = findLeftoverSource(meal, meals);
-
-  function describeLocation({ slot, date }: PlannedMeal): { slot: string; day: string } {
-    return { slot: formatSlotWord(slot), day: formatDate(date, 'weekday') };
-  }
 
   return (
     <>
@@ -34,7 +28,7 @@ export function LeftoverBanners({ meal }: { meal: PlannedMeal }): ReactElement {
           tint="water"
           icon="fridge-outline"
           title={t('meal.leftovers')}
-          message={t('recipe.cookedEarlier', describeLocation(source))}
+          message={t('recipe.cookedEarlier', formatLocation(source))}
         />
       )}
       {listLeftoverMeals(meal, meals).map(leftoverMeal => (
@@ -44,7 +38,7 @@ export function LeftoverBanners({ meal }: { meal: PlannedMeal }): ReactElement {
           icon="fridge-outline"
           title={t('recipe.cookExtraTitle')}
           message={t('recipe.cookExtra', {
-            ...describeLocation(leftoverMeal),
+            ...formatLocation(leftoverMeal),
             servings: formatServings(countHouseholdServings(leftoverMeal.servings, portionFactors)),
           })}
         />

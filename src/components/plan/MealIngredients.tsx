@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sumBy } from '../../domain/common/math';
-import { countHouseholdServings } from '../../domain/household/portions';
-import { listLeftoverMeals, type PlannedMeal } from '../../domain/plan/plannedMeal';
+import {
+  countServingsToCook,
+  listLeftoverMeals,
+  type PlannedMeal,
+} from '../../domain/plan/plannedMeal';
 import { MAX_RECIPE_SERVINGS } from '../../domain/recipeImport/recipeDraft';
 import type { Recipe } from '../../domain/recipes/recipe';
 import { usePlanFormatters } from '../../hooks/plan/usePlanFormatters';
@@ -26,13 +28,12 @@ export function MealIngredients({ meal, recipe }: MealIngredientsProps): ReactEl
   const { t } = useTranslation('plan');
   const { formatServings } = usePlanFormatters();
   const portionFactors = useAppSelector(selectPortionFactors);
-  const leftoverMeals = listLeftoverMeals(meal, useAppSelector(selectPlannedMeals));
+  const meals = useAppSelector(selectPlannedMeals);
   const [customCount, setCustomCount] = useState<number>();
-  const plannedCount = sumBy([meal, ...leftoverMeals], ({ servings }) =>
-    countHouseholdServings(servings, portionFactors),
-  );
+  const plannedCount = countServingsToCook(meal, meals, portionFactors);
+  const hasLeftovers = listLeftoverMeals(meal, meals).length > 0;
   const servingCount = customCount ?? plannedCount;
-  const plannedText = t(leftoverMeals.length > 0 ? 'recipe.withLeftovers' : 'recipe.forPeople', {
+  const plannedText = t(hasLeftovers ? 'recipe.withLeftovers' : 'recipe.forPeople', {
     people: t('budget.people', { count: portionFactors.length }),
   });
   return (

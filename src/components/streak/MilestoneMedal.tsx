@@ -67,7 +67,7 @@ export function MilestoneMedal({ milestone, entrance }: MilestoneMedalProps): Re
         </Svg>
       </View>
       <Illustration name={illustration} size={40} />
-      <AppText weight="bold" tone="onBrand" allowFontScaling={false} style={styles.dayCount}>
+      <AppText weight="bold" tone="onBrand" maxFontSizeMultiplier={1} style={styles.dayCount}>
         {milestone}
       </AppText>
       <AppText tone="onBrand" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNavigator } from '../../hooks/useNavigator';
 import { selectToday } from '../../store/device/deviceSlice';
-import { selectTemplateItems } from '../../store/plan/mealSelectors';
+import { selectIsTemplateApplied, selectTemplateItems } from '../../store/plan/mealSelectors';
 import { applyTemplate } from '../../store/plan/templateThunks';
 import { ActionButtonRow } from '../common/ActionButtonRow';
 import { AppText } from '../common/AppText';
@@ -43,6 +43,7 @@ export function TemplateCard({ template, date }: TemplateCardProps): ReactElemen
   const { runAfterAllergenCheck, allergenDialog } = useAllergenGate();
   const [isScheduling, setIsScheduling] = useState(false);
   const items = useAppSelector(state => selectTemplateItems(state, meals));
+  const isApplied = useAppSelector(state => selectIsTemplateApplied(state, meals, date));
   const upcomingDates = listUpcomingDates(template, useAppSelector(selectToday));
   const hiddenDateCount = upcomingDates.length - MAX_DATE_BADGE_COUNT;
   const dateText = formatDate(date, 'medium');
@@ -100,7 +101,11 @@ export function TemplateCard({ template, date }: TemplateCardProps): ReactElemen
             },
             {
               variant: 'secondary',
-              label: t('templates.apply', { date: dateText }),
+              icon: isApplied ? 'check' : undefined,
+              label: t(isApplied ? 'templates.alreadyApplied' : 'templates.apply', {
+                date: dateText,
+              }),
+              disabled: isApplied,
               onPress: () => runAfterAllergenCheck(items, applyOnDate),
             },
           ]}

@@ -7,8 +7,9 @@ import {
   localDateSchema,
   type LocalDate,
 } from '../common/dates';
+import { sumBy } from '../common/math';
 import { MEAL_SLOTS, mealSlotSchema, type MealSlot } from '../diary/mealSlot';
-import { roundServings, SERVING_STEP } from '../household/portions';
+import { countHouseholdServings, roundServings, SERVING_STEP } from '../household/portions';
 
 export const MAX_SERVINGS = 8;
 export const MAX_NOTE_LENGTH = 200;
@@ -86,12 +87,26 @@ export function listLeftoverMeals(meal: PlannedMeal, meals: readonly PlannedMeal
   return meals.filter(other => findLeftoverSource(other, [meal]));
 }
 
+/** Returns the household's servings of `meal` and of its leftovers among `meals`. */
+export function countServingsToCook(
+  meal: PlannedMeal,
+  meals: readonly PlannedMeal[],
+  portionFactors: readonly number[],
+): number {
+  return sumBy([meal, ...listLeftoverMeals(meal, meals)], ({ servings }) =>
+    countHouseholdServings(servings, portionFactors),
+  );
+}
+
 /** The recipe and the portion of a meal are final once it is logged or its date has passed. */
 export function isMealEditable(meal: PlannedMeal, today: LocalDate): boolean {
   return meal.date >= today && meal.loggedEntryId === undefined;
 }
 
 /** Multiplies the user's portion by `factor`, within the range and the step of servingsSchema. */
-export function scaleMealServings(meal: PlannedMeal, factor: number): PlannedMeal {
+export function scaleMealServings<Meal extends Pick<PlannedMeal, 'servings'>>(
+  meal: Meal,
+  factor: number,
+): Meal {
   return { ...meal, servings: Math.min(MAX_SERVINGS, roundServings(meal.servings * factor)) };
 }

@@ -13,6 +13,7 @@ test.each([
   [10, 'metric', '5 onions'],
   [10, 'metric', '2 l water'],
   [10, 'metric', '2½ cans chopped tomatoes'],
+  [12, 'metric', '135 ml canola oil'],
   [9, 'imperial', '3 tbsp curry powder'],
   [0.5, 'metric', '1 clove garlic'],
   [0.5, 'metric', '1 pinch salt'],

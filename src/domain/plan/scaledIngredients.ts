@@ -14,9 +14,10 @@ export function describeGroceryAmount(
   grams: number,
   units: UnitSystem,
 ): IngredientText {
-  const { name, measure } = GROCERIES[groceryId];
+  const grocery = GROCERIES[groceryId];
+  const { name, measure } = grocery;
   return {
-    measure: formatCookAmount(grams, measure, units),
+    measure: formatCookAmount(grams, grocery, units),
     name:
       measure.unit === 'piece'
         ? inflectMeasureLabel(name, countCookUnits(grams, measure))

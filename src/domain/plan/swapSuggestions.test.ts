@@ -95,7 +95,14 @@ describe('applySwap', () => {
     expect(swapDinner('koshari').lunch.recipeId).toBe('koshari');
   });
 
-  test('leaves the next lunch unchanged when the new recipe does not keep', () => {
+  test('leaves the next lunch unchanged when it is logged', () => {
+    const loggedLunch = { ...lunch, loggedEntryId: 'entry' };
+    const choice = { planRecipe: context.recipes.get('koshari'), servings: 1 };
+
+    expect(applySwap(choice, dinner, [dinner, loggedLunch], context)).toContain(loggedLunch);
+  });
+
+  test('leaves the next lunch unchanged when isGoodAsLeftovers is false', () => {
     expect(swapDinner('garlic-shrimp-zucchini-rice').lunch).toBe(lunch);
   });
 

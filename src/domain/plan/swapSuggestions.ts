@@ -66,7 +66,8 @@ export function suggestServings(
 
 /**
  * Returns `meals` with `servings` of `planRecipe` at `position`, as a meal that the user placed.
- * The leftovers of a replaced meal take the new recipe too, when it keeps and is allowed then.
+ * Unlogged leftovers of a replaced meal take the new recipe too, if it is allowed on their date and
+ * `isGoodAsLeftovers`.
  */
 export function applySwap(
   { planRecipe, servings }: Pick<SwapSuggestion, 'planRecipe' | 'servings'>,
@@ -80,6 +81,7 @@ export function applySwap(
     replacedMeal && planRecipe.isGoodAsLeftovers ? listLeftoverMeals(replacedMeal, meals) : [];
   const otherMeals = meals.map(meal =>
     leftoverMeals.includes(meal) &&
+    meal.loggedEntryId === undefined &&
     listViolatedRestrictions(planRecipe, meal.date, context).length === 0
       ? { ...meal, recipeId, servings: suggestServings(planRecipe, meal, meals, context) }
       : meal,

@@ -68,6 +68,25 @@ export function listChangedSlots(first: PrepTemplate, second: PrepTemplate): Mea
   return MEAL_SLOTS.filter(slot => buildSlotKey(first, slot) !== buildSlotKey(second, slot));
 }
 
+/** Returns the slots in which the user placed a meal that is not from the template. */
+export function listOverriddenSlots(
+  templateId: string,
+  dayMeals: readonly PlannedMeal[],
+): MealSlot[] {
+  return dayMeals
+    .filter(meal => meal.source === 'user' && meal.templateId !== templateId)
+    .map(meal => meal.slot);
+}
+
+export function isTemplateMealPlanned(
+  { slot, recipeId, servings }: TemplateMeal,
+  dayMeals: readonly PlannedMeal[],
+): boolean {
+  return dayMeals.some(
+    meal => meal.slot === slot && meal.recipeId === recipeId && meal.servings === servings,
+  );
+}
+
 /** A template is scheduled on each date that has one of its meals. */
 export function listScheduledDates(templateId: string, meals: readonly PlannedMeal[]): LocalDate[] {
   const dates = meals.filter(meal => meal.templateId === templateId).map(meal => meal.date);

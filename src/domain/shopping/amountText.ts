@@ -1,6 +1,6 @@
 import { formatQuantity } from 'format-quantity';
 
-import type { CookMeasure } from '../../data/groceries/grocery';
+import type { CookMeasure, Grocery } from '../../data/groceries/grocery';
 import { roundToDecimals, roundToStep } from '../common/math';
 import { GRAMS_PER_OZ, ML_PER_FL_OZ, type UnitSystem } from '../common/units';
 import { inflectMeasureLabel } from '../portion/measureText';
@@ -90,7 +90,11 @@ export function countCookUnits(grams: number, measure: CookMeasure): number {
 }
 
 /** Returns `grams` of a grocery as a recipe states it: "2 cloves", "1½ cups", "250 g" or "3". */
-export function formatCookAmount(grams: number, measure: CookMeasure, units: UnitSystem): string {
+export function formatCookAmount(
+  grams: number,
+  { measure, pack }: Grocery,
+  units: UnitSystem,
+): string {
   const amount = grams / measure.grams;
   const isMetric = units === 'metric';
   switch (measure.unit) {
@@ -103,9 +107,12 @@ export function formatCookAmount(grams: number, measure: CookMeasure, units: Uni
     case 'tsp':
     case 'tbsp': {
       const teaspoonCount = measure.unit === 'tsp' ? amount : amount * TSP_PER_TBSP;
-      return isMetric && teaspoonCount / TSP_PER_CUP >= MIN_CUP_COUNT
-        ? formatWeight(grams, units)
-        : formatSpoonsOrCups(teaspoonCount);
+      if (!isMetric || teaspoonCount / TSP_PER_CUP < MIN_CUP_COUNT) {
+        return formatSpoonsOrCups(teaspoonCount);
+      }
+      return pack.volumeMl
+        ? formatPackVolume(teaspoonCount * ML_PER_TSP, units)
+        : formatWeight(grams, units);
     }
     default:
       return formatCount(

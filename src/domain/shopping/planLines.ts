@@ -47,7 +47,7 @@ function buildGroceryLine(line: BasketLine, units: UnitSystem): PlanLine {
     magnitude: packCount,
     usedQuantity: formatCookAmount(
       line.usedPackCount * getPackEdibleGrams(grocery),
-      measure,
+      grocery,
       units,
     ),
     aisle: grocery.aisle,

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../domain/common/dates';
-import { findLeftoverSource, type PlannedMeal } from '../../domain/plan/plannedMeal';
+import { countHouseholdServings } from '../../domain/household/portions';
+import {
+  countServingsToCook,
+  findLeftoverSource,
+  listLeftoverMeals,
+  type PlannedMeal,
+} from '../../domain/plan/plannedMeal';
 import { listViolatedRestrictions } from '../../domain/plan/restrictions';
 import { selectPlanContext, selectPlanPeriod } from '../../store/plan/planContextSelectors';
 import { useShoppingText } from '../shopping/useShoppingText';
@@ -14,10 +20,25 @@ import { usePlanFormatters } from './usePlanFormatters';
 export function usePlanText(weekStart: LocalDate): { title: string; text: string } {
   const { t } = useTranslation(['plan', 'common']);
   const { formatDate, formatKcal } = useFormatters();
-  const { formatAllergy, formatMealTitle, formatWeekRange } = usePlanFormatters();
+  const { formatAllergy, formatLocation, formatMealTitle, formatServings, formatWeekRange } =
+    usePlanFormatters();
   const { dates, meals } = useAppSelector(state => selectPlanPeriod(state, weekStart));
   const context = useAppSelector(state => selectPlanContext(state, weekStart));
   const shoppingText = useShoppingText(weekStart).text;
+  const { portionFactors } = context;
+
+  function formatPreparation(meal: PlannedMeal): string {
+    if (findLeftoverSource(meal, meals)) {
+      return t('meal.leftovers').toLowerCase();
+    }
+    const servings = formatServings(countServingsToCook(meal, meals, portionFactors));
+    return t('email.servings', { servings });
+  }
+
+  function formatLeftovers(leftoverMeal: PlannedMeal): string {
+    const servings = formatServings(countHouseholdServings(leftoverMeal.servings, portionFactors));
+    return t('recipe.cookExtra', { ...formatLocation(leftoverMeal), servings });
+  }
 
   function formatMeal(meal: PlannedMeal): string {
     const planRecipe = context.recipes.get(meal.recipeId ?? '');
@@ -29,13 +50,10 @@ export function usePlanText(weekStart: LocalDate): { title: string; text: string
       .filter(({ kind }) => kind === 'allergy')
       .map(({ value }) => formatAllergy(value))
       .join(', ');
-    const details = [
-      formatKcal(planRecipe.kcal * meal.servings),
-      findLeftoverSource(meal, meals) && t('meal.leftovers').toLowerCase(),
-    ];
     const lines = [
-      `${heading} (${details.filter(Boolean).join(', ')})`,
+      `${heading} (${formatKcal(planRecipe.kcal * meal.servings)}, ${formatPreparation(meal)})`,
       allergens && t('email.allergens', { allergens }),
+      ...listLeftoverMeals(meal, meals).map(formatLeftovers),
       meal.note && t('email.note', { note: meal.note }),
     ];
     return lines.filter(Boolean).join('\n  ');
@@ -47,6 +65,12 @@ export function usePlanText(weekStart: LocalDate): { title: string; text: string
   }
 
   const title = t('email.subject', { range: formatWeekRange(weekStart) });
-  const paragraphs = [title, ...dates.map(formatDay), shoppingText, t('email.signature')];
-  return { title, text: paragraphs.join('\n\n') };
+  const paragraphs = [
+    title,
+    portionFactors.length > 1 && t('email.introduction', { count: portionFactors.length }),
+    ...dates.map(formatDay),
+    shoppingText,
+    t('email.signature'),
+  ];
+  return { title, text: paragraphs.filter(Boolean).join('\n\n') };
 }

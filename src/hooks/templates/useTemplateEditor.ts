@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -12,20 +12,25 @@ import {
 } from '../../domain/plan/prepTemplate';
 import { listUpcomingDates } from '../../domain/plan/templateSchedule';
 import { selectToday } from '../../store/device/deviceSlice';
+import { selectTemplateItems } from '../../store/plan/mealSelectors';
 import { selectTemplate, templateRemoved, templateSaved } from '../../store/plan/planSlice';
 import { saveTemplate } from '../../store/plan/templateThunks';
+import { useAllergenGate } from '../allergens/useAllergenGate';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useNavigator, useRouteParams } from '../useNavigator';
 import { useToast } from '../useToast';
 
+type TemplateValues = Pick<PrepTemplate, 'name' | 'meals'>;
+
 interface TemplateEditor {
-  control: Control<Pick<PrepTemplate, 'name' | 'meals'>>;
+  control: Control<TemplateValues>;
   isScheduled: boolean;
   submitTemplate: () => Promise<void>;
   /** Undefined for a new template. */
   deleteTemplate: (() => void) | undefined;
+  allergenDialog: ReactElement | undefined;
   discardDialog: ReactElement | undefined;
 }
 
@@ -48,10 +53,19 @@ export function useTemplateEditor(): TemplateEditor {
     defaultValues: { name: template?.name ?? '', meals: template?.meals ?? initialMeals },
   });
   const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { runAfterAllergenCheck, allergenDialog } = useAllergenGate();
+  const meals = useWatch({ control, name: 'meals' });
+  const items = useAppSelector(state => selectTemplateItems(state, meals));
+  const isScheduled = template !== undefined && listUpcomingDates(template, today).length > 0;
 
   function closeEditor(): void {
     disableGuard();
     navigator.goBack();
+  }
+
+  function saveValues(values: TemplateValues): void {
+    dispatch(saveTemplate({ id: nanoid(), scheduledDates: [], ...template, ...values }));
+    closeEditor();
   }
 
   function deleteWithUndo(storedTemplate: PrepTemplate): void {
@@ -65,12 +79,13 @@ export function useTemplateEditor(): TemplateEditor {
 
   return {
     control,
-    isScheduled: template !== undefined && listUpcomingDates(template, today).length > 0,
+    isScheduled,
+    // Saving a scheduled template writes its meals to the plan.
     submitTemplate: handleSubmit(values => {
-      dispatch(saveTemplate({ id: nanoid(), scheduledDates: [], ...template, ...values }));
-      closeEditor();
+      runAfterAllergenCheck(isScheduled ? items : [], () => saveValues(values));
     }),
     deleteTemplate: template && (() => deleteWithUndo(template)),
+    allergenDialog,
     discardDialog,
   };
 }

@@ -141,6 +141,20 @@ describe('the Plan sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  test('Undo restores the previous week after a double tap on Generate week', async () => {
+    const meals = [buildPlannedMeal({ date: TODAY, source: 'generated' })];
+    const { getMeals } = await renderWithMeals(meals);
+    await openDay();
+    const button = screen.getByRole('button', { name: 'Generate week' });
+    fireEvent.press(button);
+    await advanceTime(150);
+    fireEvent.press(button);
+
+    await pressButton('Undo');
+
+    expect(getMeals()).toEqual(meals);
+  });
+
   test('names the restrictions that leave too few recipes', async () => {
     const profile = { allergies: [...ALLERGEN_IDS, 'onion', 'banana'], preferences: ['vegan'] };
     await renderWithMeals([], { profile });
@@ -287,6 +301,45 @@ describe('prep templates', () => {
     await pressButton('Schedule on 2 days');
 
     expect(getMeals().map(meal => meal.date)).toEqual([TODAY, '2027-01-16', '2027-01-23']);
+  });
+
+  function renderWithTemplate(meals, profile) {
+    const template = {
+      id: 'template',
+      name: 'Match day',
+      meals: [{ slot: 'dinner', recipeId: skewers.id, servings: 1 }],
+      scheduledDates: meals.filter(meal => meal.templateId).map(meal => meal.date),
+    };
+    return renderWithMeals(meals, { profile, slices: { plan: { meals, templates: [template] } } });
+  }
+
+  test('Undo restores the replaced meal after a double tap on Use', async () => {
+    const meals = [buildPlannedMeal({ date: TODAY })];
+    const { getMeals } = await renderWithTemplate(meals);
+    await navigateTo('Templates', { date: TODAY });
+    await pressButton(/Tue, Jan 12$/);
+    await pressButton(/Tue, Jan 12$/);
+
+    await pressButton('Undo');
+
+    expect(getMeals()).toEqual(meals);
+  });
+
+  test.each([
+    ['applying', [/^Use on/]],
+    ['scheduling', ['Schedule', 'Saturday, January 16', 'Schedule on 2 days']],
+    ['editing', ['Edit Match day', 'Increase portion of Skewers', 'Save template']],
+  ])('%s plans nothing while an allergen warning is unconfirmed', async (_, buttonNames) => {
+    const meals = [{ ...dinner, date: TOMORROW, templateId: 'template' }];
+    const { getMeals } = await renderWithTemplate(meals, { allergies: ['peanut'] });
+    await navigateTo('Templates', { date: TODAY });
+
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+
+    expect(screen.getByRole('alert', { name: /Contains peanut/ })).toBeOnTheScreen();
+    expect(getMeals()).toEqual(meals);
   });
 
   test('a template is created from a picked recipe', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { TODAY } from '../../../dev/sampleData/builders';
+import { TODAY, TOMORROW } from '../../../dev/sampleData/builders';
 import {
   buildPlannedMeal,
   buildUserRecipe,
@@ -118,6 +118,27 @@ describe('the plan email', () => {
     const { sections } = selectShoppingList(store.getState(), PLAN_WEEK_START);
     expect(body.match(/ kcal/g)).toHaveLength(store.getState().plan.meals.length);
     expect(body.match(/^\[ \]/gm)).toHaveLength(sections.flatMap(({ rows }) => rows).length);
+  });
+
+  test("states the household's servings to cook and to keep as leftovers", async () => {
+    const lunch = {
+      ...dinner,
+      id: 'lunch',
+      date: TOMORROW,
+      slot: 'lunch',
+      leftoverOfId: dinner.id,
+    };
+    await openDay({
+      profile: { householdSize: 5 },
+      targets: { kcal: 2000 },
+      slices: { ...slices, plan: { meals: [{ ...dinner, servings: 1.25 }, lunch] } },
+    });
+
+    await pressButton('Email');
+
+    expect(screen.getByText(/^Meal plan for/)).toHaveTextContent(
+      /make 11¼ servings\) Put 5 servings in the fridge for lunch on Wednesday/,
+    );
   });
 
   test('is addressed to the answer of the prompt when no address is set', async () => {

@@ -12,7 +12,7 @@ import { useTemplateEditor } from '../../hooks/templates/useTemplateEditor';
 
 export function TemplateEditorScreen(): ReactElement {
   const { t } = useTranslation('plan');
-  const { control, isScheduled, submitTemplate, deleteTemplate, discardDialog } =
+  const { control, isScheduled, submitTemplate, deleteTemplate, allergenDialog, discardDialog } =
     useTemplateEditor();
   return (
     <ScrollScreen
@@ -44,6 +44,7 @@ export function TemplateEditorScreen(): ReactElement {
       {deleteTemplate && (
         <Button variant="dangerText" label={t('templates.delete')} onPress={deleteTemplate} />
       )}
+      {allergenDialog}
       {discardDialog}
     </ScrollScreen>
   );

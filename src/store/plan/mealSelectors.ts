@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/common/dates';
 import { compareMeals } from '../../domain/plan/plannedMeal';
 import type { TemplateMeal } from '../../domain/plan/prepTemplate';
+import { isTemplateMealPlanned } from '../../domain/plan/templateSchedule';
 import { getLibraryRecipe } from '../../domain/recipes/library';
 import type { Recipe } from '../../domain/recipes/recipe';
 import { buildRecipeItem } from '../../domain/recipes/recipeItem';
@@ -34,3 +35,14 @@ export const selectTemplateItems = createSelector(
       return recipe ? buildRecipeItem(recipe, servings) : [];
     }),
 );
+
+/** Returns whether `date` has each of `meals` whose recipe still exists. */
+export function selectIsTemplateApplied(
+  state: RootState,
+  meals: readonly TemplateMeal[],
+  date: LocalDate,
+): boolean {
+  return meals
+    .filter(meal => selectRecipe(state, meal.recipeId))
+    .every(meal => isTemplateMealPlanned(meal, selectDayMeals(state, date)));
+}

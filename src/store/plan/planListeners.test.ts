@@ -119,3 +119,15 @@ test("a lower calorie target reduces the user's planned portion and not a member
   const { servings } = selectPlannedMeal(store.getState(), meal.id);
   expect(listPortions(servings, selectPortionFactors(store.getState()))).toEqual([0.75, 1]);
 });
+
+test("a lower calorie target reduces the user's portion in a template", async () => {
+  const meals = [{ slot: 'dinner', recipeId: meal.recipeId, servings: 1 }];
+  const { store } = await openTestStore({
+    targets: { kcal: 2000 },
+    slices: { plan: { templates: [{ id: 'dal', name: 'Dal', meals, scheduledDates: [] }] } },
+  });
+
+  store.dispatch(updateTargets({ kcal: 1500 }));
+
+  expect(selectTemplates(store.getState())).toMatchObject([{ meals: [{ servings: 0.75 }] }]);
+});

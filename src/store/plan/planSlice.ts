@@ -47,6 +47,9 @@ export const planSlice = createSlice({
       state.meals = state.meals.map(meal =>
         isMealEditable(meal, today) ? scaleMealServings(meal, factor) : meal,
       );
+      for (const template of state.templates) {
+        template.meals = template.meals.map(meal => scaleMealServings(meal, factor));
+      }
     },
     weekGenerated(state) {
       state.generationCount += 1;

@@ -4,6 +4,7 @@ import { buildPlannedMeal } from '../../../test/support/planBuilders';
 import { invertMealChange } from '../../domain/plan/mealChange';
 
 import { mealsChanged, selectPlannedMeals, selectTemplate } from './planSlice';
+import { saveMeals } from './planThunks';
 import { applyTemplate, saveTemplate, scheduleTemplate } from './templateThunks';
 
 const dal = { slot: 'dinner', recipeId: 'red-lentil-dal-rice', servings: 1.5 };
@@ -108,6 +109,19 @@ describe('saveTemplate', () => {
     dispatch(saveTemplate({ ...getTemplate(), meals: [{ ...dal, servings: 2 }] }));
 
     expect(getMeals()).toMatchObject([{ date: TOMORROW, servings: 2 }]);
+  });
+
+  test('keeps a meal that the user swapped in on a scheduled date', async () => {
+    const { dispatch, getMeals, getTemplate } = await openPlan();
+    const lunch = { ...dal, slot: 'lunch' };
+    dispatch(saveTemplate({ ...template, meals: [lunch, dal] }));
+    dispatch(applyTemplate(getTemplate(), TOMORROW));
+    const swappedMeal = { ...getMeals()[1], recipeId: 'koshari', templateId: undefined };
+    dispatch(saveMeals([swappedMeal]));
+
+    dispatch(saveTemplate({ ...getTemplate(), meals: [lunch, { ...dal, servings: 2 }] }));
+
+    expect(getMeals().filter(meal => meal.slot === 'dinner')).toEqual([swappedMeal]);
   });
 
   test('does not modify the plan when only the name changes', async () => {

@@ -7,6 +7,7 @@ import type { PrepTemplate } from '../../domain/plan/prepTemplate';
 import {
   addTemplateMeals,
   listChangedSlots,
+  listOverriddenSlots,
   listUpcomingDates,
   removeTemplateMeals,
   type TemplateScope,
@@ -14,7 +15,7 @@ import {
 import { selectToday } from '../device/deviceSlice';
 import type { AppThunk } from '../storeTypes';
 
-import { selectRecipe } from './mealSelectors';
+import { selectDayMeals, selectRecipe } from './mealSelectors';
 import { selectPlannedMeals, selectTemplate, templateSaved } from './planSlice';
 import { commitMealChange, type MealThunk } from './planThunks';
 
@@ -58,16 +59,19 @@ export function scheduleTemplate(template: PrepTemplate, dates: readonly LocalDa
   };
 }
 
-/** Saves `template` and updates the edited slots on its upcoming dates. */
+/** Saves `template` and updates the edited slots on its upcoming dates, except overridden slots. */
 export function saveTemplate(template: PrepTemplate): AppThunk {
   return (dispatch, getState) => {
     const storedTemplate = selectTemplate(getState(), template.id);
     dispatch(templateSaved(template));
-    if (storedTemplate) {
-      const scope = {
-        dates: listUpcomingDates(storedTemplate, selectToday(getState())),
-        slots: listChangedSlots(storedTemplate, template),
-      };
+    if (!storedTemplate) {
+      return;
+    }
+    const changedSlots = listChangedSlots(storedTemplate, template);
+    for (const date of listUpcomingDates(storedTemplate, selectToday(getState()))) {
+      const overriddenSlots = listOverriddenSlots(template.id, selectDayMeals(getState(), date));
+      const slots = changedSlots.filter(slot => !overriddenSlots.includes(slot));
+      const scope = { dates: [date], slots };
       dispatch(updateTemplateMeals(template, scope, scope));
     }
   };
