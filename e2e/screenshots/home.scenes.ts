@@ -36,6 +36,23 @@ defineScenes('home', {
     },
   },
   'corrupt-file': { data: { files: { 'data/diary-2027-01.json': btoa('{') } } },
+  'newer-data': {
+    data: {},
+    async prepare(page) {
+      await page.evaluate(() =>
+        window.previewDriver.services.fileSystem.writeText(
+          'data/faith.json',
+          '{"schemaVersion":99}',
+        ),
+      );
+      await page.reload();
+      await page.getByText('Please update the app').waitFor();
+      // The screen stays, and the driver's setTheme can open the store again.
+      await page.evaluate(() =>
+        window.previewDriver.services.fileSystem.deletePath('data/faith.json'),
+      );
+    },
+  },
   recovery: {
     data: {},
     async prepare(page) {

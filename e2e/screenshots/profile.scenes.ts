@@ -26,6 +26,14 @@ defineScenes('profile', {
     route: ['MacroTargets'],
     prepare: page => page.getByRole('textbox', { name: 'Calories' }).fill('1000'),
   },
+  'targets-invalid': {
+    data,
+    route: ['MacroTargets'],
+    async prepare(page) {
+      await page.getByRole('textbox', { name: 'Carbs' }).fill('2360');
+      await clickButton(page, 'Save targets');
+    },
+  },
   'targets-discard': {
     data,
     route: ['MacroTargets'],
@@ -44,6 +52,17 @@ defineScenes('profile', {
         window.previewDriver.services.sharing.shareFile = () => new Promise(() => {});
       });
       await clickButton(page, /^Export a backup/);
+    },
+  },
+  'export-failed': {
+    ...settings,
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.previewDriver.services.fileSystem.appendBase64 = () =>
+          Promise.reject(new Error('ENOSPC'));
+      });
+      await clickButton(page, /^Export a backup/);
+      await page.getByText('The export did not finish').waitFor();
     },
   },
   'restore-preview': {

@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { selectProfile } from '../../src/store/profile/profileSlice';
-import { enterText, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../support/renderApp';
 
 async function pressContinue(pressCount = 1) {
   for (let index = 0; index < pressCount; index += 1) {
@@ -23,11 +30,15 @@ async function answerActivityAndGoal() {
   await pressContinue();
 }
 
-async function openTargetsStep() {
-  const app = await openBodyQuestion();
+async function answerBodyAndSkipAbout() {
   await enterText('Weight', '70');
   await enterText('Height', '170');
   await pressContinue(2);
+}
+
+async function openTargetsStep() {
+  const app = await openBodyQuestion();
+  await answerBodyAndSkipAbout();
   await answerActivityAndGoal();
   await pressContinue(4);
   return app;
@@ -55,7 +66,7 @@ test('stores every answer, converted from imperial units', async () => {
   const { store } = await openBodyQuestion('en-US');
   await enterText('Weight', '154 lbs');
   await enterText('Height, feet', '5');
-  await enterText('Height, inches', '7');
+  await enterText('Inches', '7');
   await pressContinue();
   await enterText('Birth year', '1990');
   await pressControl('radio', 'Female');
@@ -118,4 +129,26 @@ test('keeps typed text after a step back and forward', async () => {
   await pressContinue();
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('70');
+});
+
+describe('the second tap of a double tap on Continue', () => {
+  test('does not skip the allergies', async () => {
+    await openBodyQuestion();
+    await answerBodyAndSkipAbout();
+    await answerActivityAndGoal();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Any food allergies?' })).toBeOnTheScreen();
+  });
+
+  test('does not skip the targets', async () => {
+    await openTargetsStep();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Start my first day' }));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Your daily portion' })).toBeOnTheScreen();
+  });
 });

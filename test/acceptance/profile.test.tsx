@@ -63,6 +63,25 @@ describe('Macro Targets', () => {
       waterOverride: true,
     });
   });
+
+  test('keeps an unedited water override of 2,500 ml when the units are imperial', async () => {
+    const { store } = await openProfileLink(/^Macro Targets/, {
+      profile: { units: 'imperial' },
+      targets: { waterMl: 2500, waterOverride: true },
+    });
+
+    await pressButton('Save targets');
+
+    expect(selectTargetsOnDate(store.getState(), TODAY).waterMl).toBe(2500);
+  });
+
+  test('shows no macro share while a macro field is empty', async () => {
+    await openProfileLink(/^Macro Targets/);
+
+    await enterText('Carbs', '');
+
+    expect(screen.getByText('Protein –')).toBeOnTheScreen();
+  });
 });
 
 describe('Profile', () => {
@@ -158,6 +177,16 @@ describe('restore', () => {
     expect(screen.getByRole('progressbar', { name: 'Calories' })).toHaveAccessibilityValue({
       text: '130 of 2,100 kcal',
     });
+  });
+
+  test('warns that the current data is replaced when a profile exists', async () => {
+    const { content } = await createBackup({});
+    const { services } = await openProfileLink(/^Settings/);
+    services.documentPicker.pickDocument.mockResolvedValue(buildDocument(services, content));
+
+    await pressButton(/^Restore a backup/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/This replaces your current data/);
   });
 
   test('names the cause when the file is not a backup', async () => {

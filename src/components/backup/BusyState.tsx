@@ -1,15 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { SkeletonList } from '../common/Skeleton';
+import { useTheme } from '../../hooks/useTheme';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { IllustrationTile } from '../common/Tile';
 
 export function BusyState(): ReactElement {
   const { t } = useTranslation('backup');
+  const { colors } = useTheme();
   return (
-    <>
-      <AppText tone="textMuted">{t('busyMessage')}</AppText>
-      <SkeletonList rowCount={2} />
-    </>
+    <ListCard>
+      <ListRow
+        leading={<IllustrationTile name="package" tint="warning" />}
+        title={t('busyTitle')}
+        subtitle={t('busyMessage')}
+        trailing={<ActivityIndicator aria-hidden color={colors.action} />}
+      />
+    </ListCard>
   );
 }

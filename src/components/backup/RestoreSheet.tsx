@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BackupRestore } from '../../hooks/backup/useBackupRestore';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectOptionalProfile } from '../../store/profile/profileSlice';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -12,6 +16,7 @@ import { BusyState } from './BusyState';
 export function RestoreSheet({ restore }: { restore: BackupRestore }): ReactElement | null {
   const { t } = useTranslation(['backup', 'common']);
   const { state, pickBackup, confirmRestore, cancelRestore } = restore;
+  const hasProfile = useAppSelector(selectOptionalProfile) !== null;
   switch (state.status) {
     case 'idle':
       return null;
@@ -34,11 +39,22 @@ export function RestoreSheet({ restore }: { restore: BackupRestore }): ReactElem
                 label={t('common:actions.cancel')}
                 onPress={cancelRestore}
               />
-              <Button fill label={t('preview.confirm')} onPress={confirmRestore} />
+              <Button
+                fill
+                variant={hasProfile ? 'danger' : 'primary'}
+                label={t('preview.confirm')}
+                onPress={confirmRestore}
+              />
             </>
           }
         >
+          {hasProfile && (
+            <Banner title={t('preview.replaceTitle')} message={t('preview.replaceMessage')} />
+          )}
           <BackupPreviewList preview={state.preview} />
+          <AppText variant="caption" tone="textMuted">
+            {t('preview.note')}
+          </AppText>
         </BottomSheet>
       );
     case 'failed':

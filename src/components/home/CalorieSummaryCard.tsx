@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ColorToken } from '../../constants/themes';
-import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
+import { COLUMN_MAX_FONT_SCALE, COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import type { LocalDate } from '../../domain/common/dates';
 import { MACRO_KEYS } from '../../domain/nutrition/nutrients';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -31,9 +31,16 @@ function FigureRow({ icon, tone, label, value }: FigureRowProps): ReactElement {
     <Row accessible justify="space-between" wrap>
       <Row gap="xs">
         <Icon name={icon} size={18} tone={tone} />
-        <AppText tone="onSummaryMuted">{label}</AppText>
+        <AppText tone="onSummaryMuted" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
+          {label}
+        </AppText>
       </Row>
-      <AppText variant="label" weight="bold" tone="onSummary">
+      <AppText
+        variant="label"
+        weight="bold"
+        tone="onSummary"
+        maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+      >
         {value}
       </AppText>
     </Row>
@@ -56,6 +63,7 @@ export function CalorieSummaryCard({ date }: { date: LocalDate }): ReactElement 
           size={116}
           strokeWidth={11}
           progress={nutrients.kcal / targets.kcal}
+          tone={remainingKcal < 0 ? 'gold' : 'calories'}
           trackTone="summaryTrack"
           label={t('common:nutrients.kcal')}
           valueText={t('calories.value', { eaten, target })}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '../../constants/layout';
 import { MACRO_COLORS } from '../../constants/macroColors';
 import { COLUMN_MAX_FONT_SCALE } from '../../constants/typography';
 import type { MacroKey } from '../../domain/nutrition/nutrients';
+import { useIsNarrowWindow } from '../../hooks/home/useIsNarrowWindow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -26,8 +26,7 @@ export function MacroTile({ macroKey, eatenG, targetG }: MacroTileProps): ReactE
   const { t } = useTranslation(['home', 'common']);
   const styles = useStyles();
   const { formatNumber, formatGrams, formatNutrient } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH;
+  const isStacked = useIsNarrowWindow(MIN_INLINE_WINDOW_WIDTH);
   const name = t(`common:nutrients.${macroKey}`);
   const target = formatGrams(targetG);
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canRestrictEnergy } from '../../domain/profile/body';
@@ -10,20 +10,22 @@ import { useTheme } from '../../hooks/useTheme';
 import { selectToday } from '../../store/device/deviceSlice';
 import { createProfile } from '../../store/profile/profileThunks';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { ScrollScreen } from '../common/Screen';
 import { QuestionHeading } from '../profile/QuestionHeading';
 import { EnergyTargetFields } from '../targets/EnergyTargetFields';
 import { WaterTargetFields } from '../targets/WaterTargetFields';
 
-/** The last onboarding step: the computed water goal and the editable targets. */
-export function TargetsStep({
-  answers,
-  header,
-}: {
+export interface TargetsStepHandle {
+  /** Validates the targets and creates the profile. */
+  finishOnboarding: () => Promise<unknown>;
+}
+
+interface TargetsStepProps {
   answers: ProfileAnswers;
-  header: ReactNode;
-}): ReactElement {
+  ref: Ref<TargetsStepHandle>;
+}
+
+/** The last onboarding step: the computed water goal and the editable targets. */
+export function TargetsStep({ answers, ref }: TargetsStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const dispatch = useAppDispatch();
   const theme = useTheme();
@@ -32,11 +34,9 @@ export function TargetsStep({
   const finishOnboarding = form.handleSubmit(targets =>
     dispatch(createProfile({ ...answers, theme: theme.name }, targets)),
   );
+  useImperativeHandle(ref, () => ({ finishOnboarding }));
   return (
-    <ScrollScreen
-      header={header}
-      footer={<Button fill label={t('targets.finish')} onPress={finishOnboarding} />}
-    >
+    <>
       <QuestionHeading title={t('targets.title')} subtitle={t('targets.subtitle')} />
       {answers.goals.includes('lose_fat') && !canRestrictEnergy(answers, today) && (
         <Banner
@@ -47,6 +47,6 @@ export function TargetsStep({
       )}
       <EnergyTargetFields form={form} />
       <WaterTargetFields form={form} profile={answers} />
-    </ScrollScreen>
+    </>
   );
 }

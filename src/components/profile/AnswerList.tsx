@@ -13,7 +13,7 @@ import { ListCard } from '../common/ListCard';
 import { Section } from '../common/Section';
 
 interface AnswerRow {
-  questionId: QuestionId;
+  questionId: Exclude<QuestionId, 'coach'>;
   icon: IconName;
   summary: string;
 }

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { splitMinuteOfDay, toMinuteOfDay } from '../../domain/reminders/reminderSettings';
 import { useReminderTimeFormat } from '../../hooks/reminders/useReminderTimeFormat';
-import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
+import { LiveText } from '../common/LiveText';
 import { SegmentedControl } from '../common/SegmentedControl';
 
 import { OptionGrid } from './OptionGrid';
@@ -43,9 +43,9 @@ export function TimePicker({ minuteOfDay, onChange }: TimePickerProps): ReactEle
   return (
     <>
       <Row gap="sm" justify={is24HourClock ? 'center' : 'space-between'} wrap>
-        <AppText aria-live="polite" variant="title" tone="action">
+        <LiveText variant="title" tone="action">
           {formatReminderTime({ minuteOfDay })}
-        </AppText>
+        </LiveText>
         {!is24HourClock && (
           <Column style={styles.period}>
             <SegmentedControl

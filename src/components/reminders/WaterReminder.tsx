@@ -46,6 +46,7 @@ export function WaterReminder({ onToggle }: { onToggle: ToggleReminder }): React
               label={timeText}
               aria-label={t('time.change', { kind: t('kinds.water'), time: timeText })}
               onPress={() => setEditedIndex(index)}
+              style={styles.button}
             />
           ))}
           {waterTimes.length < MAX_WATER_TIME_COUNT && (
@@ -56,6 +57,7 @@ export function WaterReminder({ onToggle }: { onToggle: ToggleReminder }): React
               label={t('common:actions.add')}
               aria-label={t('time.add')}
               onPress={() => setEditedIndex(waterTimes.length)}
+              style={styles.button}
             />
           )}
         </Row>
@@ -67,4 +69,8 @@ export function WaterReminder({ onToggle }: { onToggle: ToggleReminder }): React
   );
 }
 
-const styles = StyleSheet.create({ times: { padding: SPACING.md, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  times: { padding: SPACING.md, paddingTop: 0 },
+  // Fits the widest time, so the buttons align in columns.
+  button: { minWidth: 76, paddingHorizontal: SPACING.xs },
+});

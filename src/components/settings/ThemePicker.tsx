@@ -55,7 +55,12 @@ export function ThemePicker(): ReactElement {
             </View>
             <Row gap="xs" justify="center">
               {isSelected && <Icon name="check-circle" size={16} tone="action" />}
-              <AppText variant="caption" weight="semibold" tone={isSelected ? 'action' : 'text'}>
+              <AppText
+                variant="caption"
+                weight="semibold"
+                align="center"
+                tone={isSelected ? 'action' : 'text'}
+              >
                 {t(`theme.${name}`)}
               </AppText>
             </Row>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/layout';
 import { MACRO_COLORS } from '../../constants/macroColors';
+import { COLUMN_MAX_FONT_SCALE } from '../../constants/typography';
 import { MACRO_KEYS, type MacroKey } from '../../domain/nutrition/nutrients';
 import { calculateMacroKcal, KCAL_PER_GRAM } from '../../domain/targets/macroTargets';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,15 +24,25 @@ function KcalFigure({ label, kcal }: { label: string; kcal: number | undefined }
   const { formatNumber } = useFormatters();
   return (
     <Column accessible fill>
-      <AppText variant="caption" tone="onSummaryMuted">
+      <AppText
+        variant="caption"
+        tone="onSummaryMuted"
+        maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
-      <AppText variant="title" tone="onSummary">
-        {kcal === undefined ? t('targets.missingValue') : formatNumber(kcal)}{' '}
-        <AppText variant="caption" tone="onSummaryMuted">
+      <Row gap="xs" align="baseline" wrap>
+        <AppText variant="title" tone="onSummary">
+          {kcal === undefined ? t('targets.missingValue') : formatNumber(kcal)}
+        </AppText>
+        <AppText
+          variant="caption"
+          tone="onSummaryMuted"
+          maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+        >
           {t('common:units.kcal')}
         </AppText>
-      </AppText>
+      </Row>
     </Column>
   );
 }
@@ -67,7 +78,7 @@ export function TargetSummaryCard({ kcal, macros }: TargetSummaryCardProps): Rea
           <AppText key={key} variant="caption" weight="semibold" tone={MACRO_COLORS[key].onSummary}>
             {t('targets.share', {
               name: t(`common:nutrients.${key}`),
-              percent: formatPercent(getShare(key)),
+              percent: macros ? formatPercent(getShare(key)) : t('targets.missingValue'),
             })}
           </AppText>
         ))}

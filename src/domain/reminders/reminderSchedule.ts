@@ -28,7 +28,7 @@ export interface Reminder {
   timestampMs: number;
 }
 
-export interface ScheduleInput {
+interface ScheduleInput {
   settings: ReminderSettings;
   nowMs: number;
   /** The slots that have an entry on the date of `nowMs`. */

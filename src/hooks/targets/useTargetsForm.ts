@@ -44,13 +44,17 @@ export function useTargetsForm(
   const { formatInputNumber } = useFormatters();
   const { units } = profile;
   const energyFields = useEnergyFieldSchemas();
+  const initialVolume = Math.round(convertFromMl(initialTargets.waterMl, units));
   const customWaterField = useFieldSchemas()
     .buildNumberField({
       min: Math.round(convertFromMl(WATER_TARGET_RANGE_ML.min, units)),
       max: Math.round(convertFromMl(WATER_TARGET_RANGE_ML.max, units)),
       unit: t(`units.volume.${units}`),
     })
-    .transform(volume => convertToMl(volume, units));
+    // The field shows a rounded volume, so an unedited one must not replace the stored value.
+    .transform(volume =>
+      volume === initialVolume ? initialTargets.waterMl : convertToMl(volume, units),
+    );
   const computedWaterField = z.string().transform(() => calculateWaterGoalMl(profile));
 
   function buildValues(targets: MacroTargets): TargetsFormValues {

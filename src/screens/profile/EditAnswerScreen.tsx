@@ -24,7 +24,7 @@ export function EditAnswerScreen(): ReactElement {
   });
   return (
     <ScrollScreen
-      header={<ScreenHeader title={t(`questions.${questionId}`)} />}
+      header={<ScreenHeader title={t('editTitle')} />}
       footer={<Button fill label={t('common:actions.save')} onPress={submitForm} />}
     >
       <Question questionId={questionId} form={form} />
