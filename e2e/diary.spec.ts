@@ -48,7 +48,7 @@ test('a long press reveals the actions of a row', async ({ page }) => {
 
 test('a swipe closes the row that was open', async ({ page }) => {
   const foods = [buildEntry(), buildEntry({ name: 'Soup' })];
-  await openPreview(page, { data: { diary: { foods } } });
+  await openPreview(page, { now: NOW, data: { diary: { foods } } });
   await clickControl(page, 'tab', 'Log');
   await swipeElement(getEntryRow(page), -SWIPE_DISTANCE);
 

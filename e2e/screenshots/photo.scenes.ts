@@ -91,6 +91,18 @@ defineScenes('photo', {
       },
     },
   },
+  lowTarget: {
+    route: RESULT_ROUTE,
+    data: {
+      targets: { kcal: 900 },
+      diary: {
+        foods: [
+          buildEntry({ items: [buildItem({ nutrients: { kcal: 800, micros: {} } })] }),
+          buildEntry({ id: 'photo', source: 'photo', status: 'analysed', confidence: 0.85 }),
+        ],
+      },
+    },
+  },
   offline: {
     ...CAPTURE,
     options: { Network: 'Offline' },

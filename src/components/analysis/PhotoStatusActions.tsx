@@ -33,7 +33,7 @@ export function PhotoStatusActions({
           variant="secondary"
           icon="camera"
           label={t('actions.newPhoto')}
-          onPress={() => replacePhoto('PhotoCapture')}
+          onPress={replacePhoto}
         />
         <Button
           fill

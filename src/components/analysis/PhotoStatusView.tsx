@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
-import { useReplacePhoto } from '../../hooks/analysis/useReplacePhoto';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNavigator } from '../../hooks/useNavigator';
 import { isAnalysisLimit, type PhotoStatus } from '../../store/analysis/analysisSelectors';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -28,7 +28,7 @@ interface PhotoStatusViewProps {
 /** A photo without an estimate. Mounting it with a limit as `status` opens the limit sheet. */
 export function PhotoStatusView({ entry, status }: PhotoStatusViewProps): ReactElement {
   const { t } = useTranslation('analysis');
-  const replacePhoto = useReplacePhoto(entry);
+  const navigator = useNavigator();
   const [isSheetOpen, setIsSheetOpen] = useState(isAnalysisLimit(status));
   const closeSheet = (): void => setIsSheetOpen(false);
   const title = t(`status.${status}.title`);
@@ -63,7 +63,9 @@ export function PhotoStatusView({ entry, status }: PhotoStatusViewProps): ReactE
           <Button
             variant="text"
             label={t('actions.enterManually')}
-            onPress={() => replacePhoto('ManualEntry')}
+            onPress={() =>
+              navigator.navigate('ManualEntry', { date: entry.date, slot: entry.slot })
+            }
           />
         )}
       </Column>

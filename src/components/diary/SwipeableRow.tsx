@@ -52,7 +52,6 @@ export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps):
   }, [openingGesture, reportOpening, closeRow]);
 
   function runAction(actionName: string): void {
-    closeRow();
     if (actionName === 'delete') {
       deleteRow();
     } else {
@@ -70,7 +69,10 @@ export function SwipeableRow({ onEdit, onDelete, children }: SwipeableRowProps):
           isOpen={isOpen}
           translation={translation}
           revealedWidth={revealedWidth}
-          onAction={runAction}
+          onAction={actionName => {
+            closeRow();
+            runAction(actionName);
+          }}
         />
       )}
       onSwipeableOpenStartDrag={() => setOpeningGesture('swipe')}

@@ -120,10 +120,10 @@ test('a side dish is not a small meal when its slot has other entries', () => {
   expect(getVerdict({ items: [buildItem()], day }).situation).toBe('proteinRemaining');
 });
 
-test('no verdict asks for more food during fasting hours', () => {
+test('a small meal during fasting hours is neither praised nor enlarged', () => {
   const day = buildDay(0, { isFasting: true });
 
-  expect(getVerdict({ items: [buildItem()], day }).situation).toBe('balanced');
+  expect(getVerdict({ items: [buildItem()], day }).situation).toBe('fasting');
 });
 
 test.each([

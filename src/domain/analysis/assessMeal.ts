@@ -79,8 +79,11 @@ const VERDICT_RULES = [
 ];
 
 function describeGoodFit({ totals, day }: RuleInput): Verdict {
-  if (!day || day.isFasting) {
+  if (!day) {
     return { situation: 'balanced' };
+  }
+  if (day.isFasting) {
+    return { situation: 'fasting' };
   }
   const remainingKcal = day.targets.kcal - day.consumed.kcal - totals.kcal;
   if (remainingKcal <= day.targets.kcal * TARGET_TOLERANCE_RATIO) {

@@ -20,6 +20,7 @@ export const FIT_LEVELS = {
   lowProtein: 'partial',
   lowCarbs: 'partial',
   lowFibre: 'partial',
+  fasting: 'fasting',
   proteinRemaining: 'good',
   caloriesRemaining: 'good',
   dayComplete: 'good',

@@ -64,18 +64,18 @@ const MIN_PORTION_RATIO = 0.07;
 /** The leading digits of an SR28 id identify its food group. */
 const FOOD_GROUP_DIGIT_COUNT = 2;
 
-export interface FoodRestrictions {
+interface FoodRestrictions {
   people: readonly AllergyProfile[];
   excludedCategories: readonly FoodCategory[];
 }
 
-export interface CandidateFood {
+interface CandidateFood {
   nameKey: SuggestedFoodKey;
   /** One default portion. */
   item: FoodItem;
 }
 
-export interface FoodSuggestion extends CandidateFood {
+interface FoodSuggestion extends CandidateFood {
   /** The amount of the nutrient in `item`. */
   amount: number;
 }

@@ -5,7 +5,7 @@ export const MIN_COVERAGE_RATIO = 0.7;
 /** A coverage of at least this ratio is displayed as 100%. */
 export const FULL_COVERAGE_RATIO = 0.995;
 
-export interface NutrientTotal {
+interface NutrientTotal {
   /** The sum of the known amounts; undefined when no food states the nutrient. */
   amount: number | undefined;
   /** The share of the calories that comes from foods that state the nutrient. */

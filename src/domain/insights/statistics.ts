@@ -1,12 +1,12 @@
 import { sumBy } from '../common/math';
 
-export interface WeightedPoint {
+interface WeightedPoint {
   x: number;
   y: number;
   weight: number;
 }
 
-export interface LineFit {
+interface LineFit {
   slope: number;
   intercept: number;
   /** The weighted sum of squared deviations of x from its mean. */

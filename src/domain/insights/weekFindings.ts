@@ -36,7 +36,7 @@ export type Suggestion =
   | { topic: 'logging'; dayCount: number }
   | { topic: 'insufficientData' | 'none' };
 
-export interface WeekDays {
+interface WeekDays {
   /** The days of the week, without those before the user's first record. */
   all: readonly DaySummary[];
   /** The fully logged days without a fast. Food is assessed on these alone. */

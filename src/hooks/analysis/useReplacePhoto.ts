@@ -4,16 +4,14 @@ import type { FoodEntry } from '../../domain/diary/foodEntry';
 import { useDeleteRecord } from '../diary/useDeleteRecord';
 import { useNavigator } from '../useNavigator';
 
-type ReplacementRoute = 'PhotoCapture' | 'ManualEntry';
-
-/** Returns a function that deletes `entry`, with Undo, and opens a route for the same date and slot. */
-export function useReplacePhoto(entry: FoodEntry): (routeName: ReplacementRoute) => Promise<void> {
+/** Returns a function that deletes `entry`, with Undo, and opens PhotoCapture for its date and slot. */
+export function useReplacePhoto(entry: FoodEntry): () => Promise<void> {
   const { t } = useTranslation('diary');
   const navigator = useNavigator();
   const deleteRecord = useDeleteRecord();
 
-  return routeName => {
-    navigator.replace(routeName, { date: entry.date, slot: entry.slot });
+  return () => {
+    navigator.replace('PhotoCapture', { date: entry.date, slot: entry.slot });
     return deleteRecord({ collection: 'foods', record: entry }, t('record.photo'));
   };
 }
