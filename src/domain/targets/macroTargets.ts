@@ -47,10 +47,17 @@ export function findTargetsOnDate(
   return (history.filter(record => record.startDate <= date).pop() ?? history[0])?.targets;
 }
 
-/** Returns `history` with `record` in effect from its startDate; earlier days keep their targets. */
+/**
+ * Returns `history` with `record` in effect from its startDate; earlier days keep their targets.
+ * Later records exist only after the clock moved back. They are kept, and the last takes the new targets.
+ */
 export function appendTargets(
   history: readonly DatedTargets[],
   record: DatedTargets,
 ): DatedTargets[] {
-  return [...history.filter(({ startDate }) => startDate < record.startDate), record];
+  const earlierRecords = history.filter(({ startDate }) => startDate < record.startDate);
+  const laterRecords = history
+    .filter(({ startDate }) => startDate > record.startDate)
+    .map(later => (later === history.at(-1) ? { ...later, targets: record.targets } : later));
+  return [...earlierRecords, record, ...laterRecords];
 }

@@ -98,4 +98,13 @@ describe('target history', () => {
   ])('on %s the target is %d kcal', (date, kcal) => {
     expect(findTargetsOnDate(history, date).kcal).toBe(kcal);
   });
+
+  test.each([
+    ['2027-01-11', 2000],
+    [TODAY, 1800],
+  ])('after a change with the clock set back, on %s the target is %d kcal', (date, kcal) => {
+    const record = { startDate: '2026-06-01', targets: buildTargets({ kcal: 1800 }) };
+
+    expect(findTargetsOnDate(appendTargets(history, record), date).kcal).toBe(kcal);
+  });
 });

@@ -62,7 +62,7 @@ function requestAnalysis({ photoUri, photoNote }: FoodEntry): AppThunk<Promise<A
   return async (dispatch, getState, { services, closeSignal }) => {
     const imageBase64 =
       photoUri && (await services.fileSystem.readBase64(photoUri).catch(() => undefined));
-    // A request after the store has closed would sign in again and write a new session file.
+    // A request after the store has closed would sign in again and write a new credentials file.
     if (!imageBase64 || closeSignal.aborted) {
       return { status: 'failed', cause: 'unreadable_photo' };
     }

@@ -4,6 +4,7 @@ import { upsertById } from '../../domain/common/arrays';
 import { getMonthKey, type LocalDate, type MonthKey } from '../../domain/common/dates';
 import {
   EMPTY_DIARY_DAY,
+  validateDiaryRecord,
   type DiaryCollection,
   type DiaryMonth,
   type DiaryRecord,
@@ -60,6 +61,7 @@ export const diarySlice = createSlice({
       state.months[action.payload.monthKey] ??= freeze(action.payload.month);
     },
     recordSaved(state, action: PayloadAction<IndexedDiaryRecord>) {
+      validateDiaryRecord(action.payload);
       const { collection, record, index } = action.payload;
       updateCollection(state, record.date, collection, records =>
         index === undefined ? upsertById(records, record) : insertRecord(records, record, index),

@@ -3,7 +3,7 @@ import { createAction, nanoid } from '@reduxjs/toolkit';
 import { removeDuplicates } from '../../domain/common/arrays';
 import { addLocalDays, getMonthKey, type LocalDate } from '../../domain/common/dates';
 import { buildFoodEntry, type FoodEntryDraft } from '../../domain/diary/buildFoodEntry';
-import { validateDiaryRecord, type DiaryRecord } from '../../domain/diary/diaryDay';
+import type { DiaryRecord } from '../../domain/diary/diaryDay';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
 import type { WaterEntry } from '../../domain/diary/records';
 import { diaryMonthFormat } from '../../storage/diaryFiles';
@@ -41,7 +41,6 @@ export function loadRecentDiary(): AppThunk<Promise<void>> {
 /** Adds the record, or replaces the one with the same id on the same date. */
 export function saveDiaryRecord(diaryRecord: IndexedDiaryRecord): AppThunk<Promise<void>> {
   return async dispatch => {
-    validateDiaryRecord(diaryRecord);
     await dispatch(loadDiaryDates([diaryRecord.record.date]));
     dispatch(recordSaved(diaryRecord));
   };
