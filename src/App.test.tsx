@@ -72,7 +72,7 @@ describe('Home', () => {
       .filter(child => typeof child === 'string');
     screen.unmount();
     renderText.mockRestore();
-    expect(renderedText.join(' ').trim()).toBe('of 2,800 ml 1,750 +250 +500 Custom');
+    expect(renderedText.join(' ').trim()).toBe('of 2,800\u00a0ml 1,750 +250 +500 Custom');
   });
 
   test('does not sign in at launch', async () => {

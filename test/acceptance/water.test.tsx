@@ -19,7 +19,7 @@ test('check 2: with 0 ml logged, two taps on 500 ml put the ring at 1,000 ml', a
   await pressButton('Add 500 ml');
   await pressButton('Add 500 ml');
 
-  expectWaterRing('1,000 of 2,800 ml');
+  expectWaterRing('1,000 of 2,800\u00a0ml');
 });
 
 test('removes only the last amount when Undo is pressed', async () => {
@@ -28,7 +28,7 @@ test('removes only the last amount when Undo is pressed', async () => {
 
   await pressButton('Undo');
 
-  expectWaterRing('500 of 2,800 ml');
+  expectWaterRing('500 of 2,800\u00a0ml');
 });
 
 test('adds 1,250 ml when the custom amount is typed as "1,250 ml"', async () => {
@@ -36,7 +36,7 @@ test('adds 1,250 ml when the custom amount is typed as "1,250 ml"', async () => 
 
   await addCustomAmount('1,250 ml');
 
-  expectWaterRing('1,250 of 2,800 ml');
+  expectWaterRing('1,250 of 2,800\u00a0ml');
 });
 
 test('names the valid range when the custom amount is over the limit', async () => {
@@ -53,5 +53,5 @@ test('adds quick and custom amounts in fl oz when the units are imperial', async
   await pressButton('Add 16 fl oz');
   await addCustomAmount('12');
 
-  expectWaterRing('28 of 95 fl oz');
+  expectWaterRing('28 of 95\u00a0fl\u00a0oz');
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { ColorToken } from '../../constants/themes';
+import { COLUMN_MAX_FONT_SCALE } from '../../constants/typography';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -47,7 +48,12 @@ export function ListRow({
         )}
       </Column>
       {value !== undefined && (
-        <AppText variant="label" align="right" style={styles.value}>
+        <AppText
+          variant="label"
+          align="right"
+          maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}
@@ -78,5 +84,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 10,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '40%' },
 });

@@ -12,7 +12,7 @@ const SECOND_ANALYSIS = buildAnalysis({ id: 'analysis-2', items: [buildItem()], 
 test('the first analysis supplies the name, totals and confidence of a pending entry', () => {
   expect(appendAnalysis(buildPendingPhoto(), buildAnalysis())).toMatchObject({
     status: 'analysed',
-    name: 'White rice, Peanut sauce',
+    name: 'White rice + Peanut sauce',
     totals: { kcal: 310 },
     confidence: 0.72,
   });

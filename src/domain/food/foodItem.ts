@@ -56,6 +56,7 @@ export function sumItemNutrients(items: readonly FoodItem[]): Nutrients {
   return sumNutrients(items.map(item => item.nutrients));
 }
 
+/** The separator is not a comma, because a catalog name can contain one. */
 export function joinItemNames(items: readonly FoodItem[]): string {
-  return items.map(item => item.name).join(', ');
+  return items.map(item => item.name).join(' + ');
 }

@@ -56,7 +56,7 @@ test('keeps only the last portion when a food is logged twice', () => {
 test('lists a typed meal as a whole and by its foods', () => {
   const entry = buildEntry({ items: [buildItem({ name: 'Egg' }), buildItem({ name: 'Toast' })] });
 
-  expect(rankNames([entry])).toEqual(['Egg, Toast', 'Egg', 'Toast']);
+  expect(rankNames([entry])).toEqual(['Egg + Toast', 'Egg', 'Toast']);
 });
 
 test('lists a photo meal only as a whole, with source manual', () => {

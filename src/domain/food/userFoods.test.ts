@@ -129,7 +129,7 @@ test.each([
 });
 
 test.each([
-  ['Egg, Toast', 'Egg'],
+  ['Egg + Toast', 'Egg'],
   ['Sunday breakfast', 'Sunday breakfast'],
 ])('replaceFoodItems names "%s" without its toast "%s"', (name, expectedName) => {
   const items = [buildItem({ name: 'Egg' }), buildItem({ name: 'Toast' })];

@@ -116,7 +116,7 @@ describe('the plan email', () => {
 
     const body = getOpenedUrl().searchParams.get('body');
     const { sections } = selectShoppingList(store.getState(), PLAN_WEEK_START);
-    expect(body.match(/ kcal/g)).toHaveLength(store.getState().plan.meals.length);
+    expect(body.match(/\skcal/g)).toHaveLength(store.getState().plan.meals.length);
     expect(body.match(/^\[ \]/gm)).toHaveLength(sections.flatMap(({ rows }) => rows).length);
   });
 
