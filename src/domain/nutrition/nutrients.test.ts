@@ -1,4 +1,4 @@
-import { scaleNutrients, sumNutrients } from './nutrients';
+import { nutrientsSchema, scaleNutrients, sumNutrients } from './nutrients';
 
 test('keeps a nutrient unknown when no addend states it', () => {
   expect(sumNutrients([{ kcal: 450, micros: {} }]).proteinG).toBeUndefined();
@@ -24,3 +24,10 @@ test('scales every known amount by factor', () => {
 test('throws a RangeError when factor is NaN', () => {
   expect(() => scaleNutrients({ kcal: 100, micros: {} }, NaN)).toThrow(RangeError);
 });
+
+test.each([null, { ironMg: -1 }, { ironMg: NaN }, { ironMg: '1' }, { iron: 1 }])(
+  'rejects micros %p',
+  micros => {
+    expect(nutrientsSchema.safeParse({ kcal: 100, micros }).success).toBe(false);
+  },
+);

@@ -31,6 +31,19 @@ const STORED_DECIMAL_COUNT = 4;
 
 const amountSchema = z.number().nonnegative();
 
+const MICRO_KEY_SET: ReadonlySet<string> = new Set(MICRO_KEYS);
+
+/** One predicate instead of z.partialRecord, whose per-key schemas dominated the loading of a month. */
+const microsSchema = z.custom<Partial<Record<MicroKey, number>>>(
+  value =>
+    typeof value === 'object' &&
+    value !== null &&
+    Object.entries(value).every(
+      ([key, amount]) => MICRO_KEY_SET.has(key) && Number.isFinite(amount) && amount >= 0,
+    ),
+  'micros must map keys of MICRO_KEYS to finite, non-negative numbers',
+);
+
 /** An absent key means that the amount is unknown, which differs from 0. */
 export const nutrientsSchema = z.object({
   kcal: amountSchema,
@@ -40,7 +53,7 @@ export const nutrientsSchema = z.object({
   fibreG: amountSchema.optional(),
   sugarG: amountSchema.optional(),
   sodiumMg: amountSchema.optional(),
-  micros: z.partialRecord(z.enum(MICRO_KEYS), amountSchema),
+  micros: microsSchema,
 });
 export type Nutrients = z.infer<typeof nutrientsSchema>;
 
