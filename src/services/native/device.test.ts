@@ -10,7 +10,7 @@ import { nativeSystemUi } from './systemUi';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn() }));
 jest.mock('react-native-device-info', () => ({ getVersion: () => '2.0.1' }));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
 afterEach(() => jest.restoreAllMocks());
 
