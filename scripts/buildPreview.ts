@@ -1,7 +1,7 @@
 import { cpSync, rmSync } from 'node:fs';
 
+import { EXPO_ENVIRONMENT } from './expoCli';
 import { runCommand } from './runCommand';
-import { EXPO_ENVIRONMENT } from './toolEnvironment';
 
 const OUTPUT_DIRECTORY = 'build/preview';
 

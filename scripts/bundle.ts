@@ -6,8 +6,8 @@ import type { Metafile } from 'esbuild';
 
 import functionsPackage from '../functions/package.json';
 
+import { EXPO_ENVIRONMENT } from './expoCli';
 import { runCommand } from './runCommand';
-import { EXPO_ENVIRONMENT } from './toolEnvironment';
 
 const OUTPUT_DIRECTORY = 'build/bundle';
 const BYTES_PER_MB = 1_000_000;

@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { concurrently } from 'concurrently';
 
+import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './emulatorCli';
+import { EXPO_ENVIRONMENT } from './expoCli';
 import { runCommand } from './runCommand';
-import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT, EXPO_ENVIRONMENT } from './toolEnvironment';
 
 const METRO_PORT = 8081;
 const PREVIEW_URL = `http://localhost:${METRO_PORT}/preview.html`;

@@ -2,8 +2,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './emulatorCli';
 import { runCommand } from './runCommand';
-import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './toolEnvironment';
 
 /** Prefers a global CLI, which may already have the Firestore emulator; the local one downloads it. */
 function findFirebaseCli(): string {

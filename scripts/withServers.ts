@@ -4,8 +4,8 @@ import { concurrently } from 'concurrently';
 
 import { STATIC_PREVIEW_PORT } from '../e2e/support/browser';
 
+import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './emulatorCli';
 import { runCommand } from './runCommand';
-import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT } from './toolEnvironment';
 
 runCommand('npm run --silent preview:build');
 runCommand('npm run --silent catalog:sample');
