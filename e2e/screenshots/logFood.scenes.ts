@@ -113,7 +113,7 @@ defineScenes('logFood', {
     },
   },
   foodDetail: { ...sheet, prepare: page => clickButton(page, /^Peanut butter/) },
-  mealDetail: { ...sheet, prepare: page => clickButton(page, /^(?!Add).+, Blueberries/) },
+  mealDetail: { ...sheet, prepare: page => clickButton(page, /^(?!Add).+ \+ Blueberries/) },
   customFoodDetail: {
     ...sheet,
     stressData,

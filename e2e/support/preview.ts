@@ -1,18 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import type { PreviewSetup } from '../../dev/preview/previewDriver';
+import { toLocalDate } from '../../src/domain/common/dates';
 import type { FunctionName } from '../../src/services/functions.service';
 
 const START_TIMEOUT_MS = 80_000;
 
 /**
  * Opens the app. Without `setup.data` it is a fresh install; `data: {}` is a new profile.
- * Without `setup.now` it uses the system time, which the deployed date check requires.
+ * Without `setup.now` it is midday of the system date, so that no test crosses midnight.
  */
 export async function openPreview(page: Page, setup: PreviewSetup = {}) {
   // Blocks Metro's hot reload, which would restart the app during a test.
   await page.routeWebSocket(/.*/, () => {});
-  await page.addInitScript(`window.previewSetup = ${JSON.stringify(setup)};`);
+  const now = setup.now ?? `${toLocalDate(new Date())}T12:00`;
+  await page.addInitScript(`window.previewSetup = ${JSON.stringify({ ...setup, now })};`);
   const pageError = new Promise((_resolve, reject) => page.once('pageerror', reject));
   await Promise.race([pageError, page.goto('/app.html').then(() => waitUntilReady(page))]);
 }
