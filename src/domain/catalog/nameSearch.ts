@@ -11,15 +11,20 @@ import {
   splitWords,
 } from './terms';
 
-/** Matches `word` as a prefix or by its terms, and as a typo only when that finds nothing. */
-function buildWordQuery(index: MiniSearch, word: string): Query {
-  const exactQuery: Query = {
+/** Matches `word` as a prefix or by its terms. */
+function buildExactQuery(word: string): Query {
+  return {
     combineWith: 'OR',
     queries: [
       { queries: [word], prefix: true },
       { queries: convertWordToTerms(word), combineWith: 'AND' },
     ],
   };
+}
+
+/** Matches `word` as a typo when its exact query finds nothing. */
+function buildTolerantQuery(index: MiniSearch, word: string): Query {
+  const exactQuery = buildExactQuery(word);
   if (index.search(exactQuery).length > 0) {
     return exactQuery;
   }
@@ -50,10 +55,12 @@ export function createNameSearch<Item>(
 
   return query => {
     const index = getIndex();
-    const queries = listQueryWords(query).map(word => buildWordQuery(index, word));
-    return index
-      .search({ combineWith: 'AND', queries })
-      .map(result => items[Number(result.id)])
-      .filter(item => item !== undefined);
+    const words = listQueryWords(query);
+    let results = index.search({ combineWith: 'AND', queries: words.map(buildExactQuery) });
+    if (results.length === 0) {
+      const queries = words.map(word => buildTolerantQuery(index, word));
+      results = index.search({ combineWith: 'AND', queries });
+    }
+    return results.map(result => items[Number(result.id)]).filter(item => item !== undefined);
   };
 }
