@@ -8,17 +8,14 @@ import type { Analysis, FoodEntry } from '../../domain/diary/foodEntry';
 import { analysePhoto } from '../../services/analysis.service';
 import { FunctionError, type FunctionErrorCode } from '../../services/functions.service';
 import { selectToday } from '../device/deviceSlice';
+import { selectLoadedFoodEntries } from '../diary/diarySelectors';
 import { recordSaved } from '../diary/diarySlice';
 import { photoAnalysisCounted, photoLimitReported } from '../entitlement/entitlementSlice';
 import { selectProfile } from '../profile/profileSlice';
 import type { AppThunk } from '../storeTypes';
 
 import { rateLimitStarted, requestSettled, requestStarted } from './analysisRequestsSlice';
-import {
-  selectAnalysisBlocker,
-  selectLoadedFoodEntries,
-  type AnalysisBlocker,
-} from './analysisSelectors';
+import { selectAnalysisBlocker, type AnalysisBlocker } from './analysisSelectors';
 
 export type AnalysisOutcome =
   | { status: 'analysed'; analysis: Analysis }

@@ -2,7 +2,7 @@ import type { FailureCause } from '../../domain/analysis/failureCause';
 import { isUnsavedPhoto } from '../../domain/analysis/photoEntry';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
 import { selectIsOnline, selectToday } from '../device/deviceSlice';
-import { selectFoodEntries } from '../diary/diarySelectors';
+import { selectFoodEntries, selectLoadedFoodEntries } from '../diary/diarySelectors';
 import { selectRemainingPhotoCount } from '../entitlement/entitlementSlice';
 import type { RootState } from '../rootReducer';
 
@@ -53,13 +53,6 @@ export function selectUnsavedPhotos(state: RootState): FoodEntry[] {
   return [...state.analysis.queueDates]
     .sort()
     .flatMap(date => selectFoodEntries(state, date).filter(isUnsavedPhoto));
-}
-
-/** Scans every loaded month, so call it from thunks and listeners, not during a render. */
-export function selectLoadedFoodEntries(state: RootState): FoodEntry[] {
-  return Object.values(state.diary.months)
-    .flatMap(month => Object.values(month))
-    .flatMap(day => day.foods);
 }
 
 export function selectIsPhotoReferenced(state: RootState, photoUri: string): boolean {

@@ -3,13 +3,13 @@ import { shallowEqual } from 'react-redux';
 import { isUnsavedPhoto } from '../../domain/analysis/photoEntry';
 import { removeDuplicates } from '../../domain/common/arrays';
 import type { FoodEntry } from '../../domain/diary/foodEntry';
-import { selectIsDateLoaded } from '../diary/diarySelectors';
+import { selectIsDateLoaded, selectLoadedFoodEntries } from '../diary/diarySelectors';
 import { loadDiaryDates } from '../diary/diaryThunks';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../storeTypes';
 
 import { analysePhotoEntry, type AnalysisOutcome } from './analysisRequestThunks';
-import { selectLoadedFoodEntries, selectUnsavedPhotos } from './analysisSelectors';
+import { selectUnsavedPhotos } from './analysisSelectors';
 import { queueDatesChanged } from './analysisSlice';
 
 /** Loads the months of `queueDates` and recomputes it. A date whose month fails to load is kept. */

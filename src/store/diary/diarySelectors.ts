@@ -32,6 +32,13 @@ export function selectFoodEntry(
   return selectFoodEntries(state, date).find(entry => entry.id === entryId);
 }
 
+/** Scans every loaded month, so call it from thunks and listeners, not during a render. */
+export function selectLoadedFoodEntries(state: RootState): FoodEntry[] {
+  return Object.values(state.diary.months)
+    .flatMap(month => Object.values(month))
+    .flatMap(day => day.foods);
+}
+
 export const selectDayNutrients = createSelector([selectFoodEntries], sumSavedNutrients);
 
 export function selectDayWaterMl(state: RootState, date: LocalDate): number {

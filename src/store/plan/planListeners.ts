@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { appForegrounded, dateChanged, selectToday } from '../device/deviceSlice';
+import { selectLoadedFoodEntries } from '../diary/diarySelectors';
 import { recordRemoved, recordSaved } from '../diary/diarySlice';
 import { selectTargetsOnDate, targetsChanged } from '../profile/profileSlice';
 import type { RootState } from '../rootReducer';
@@ -10,10 +11,7 @@ import { loggedEntryChanged, pastWeeksPruned, servingsScaled } from './planSlice
 
 /** Searches every loaded month, because the user can move an entry to another date. */
 function findLoggedEntryId(state: RootState, mealId: string): string | undefined {
-  return Object.values(state.diary.months)
-    .flatMap(month => Object.values(month))
-    .flatMap(day => day.foods)
-    .find(entry => entry.plannedMealId === mealId)?.id;
+  return selectLoadedFoodEntries(state).find(entry => entry.plannedMealId === mealId)?.id;
 }
 
 export function addPlanListeners(startListening: AppStartListening): void {
